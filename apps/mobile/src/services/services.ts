@@ -1,0 +1,21 @@
+import type { DeviceService } from './device-service';
+import type { ExportService } from './export-service';
+import type { FileService } from './file-service';
+import type { MediaService } from './media-service';
+import type { PickerService } from './picker-service';
+import type { RecordStore } from './record-store';
+import type { SecureStorage } from './secure-storage';
+
+/** Everything that an entry point hands to the app. */
+export interface Services {
+  /** The API's origin, without a trailing slash. */
+  apiUrl: string;
+  device: DeviceService;
+  files: FileService;
+  jobRecords: RecordStore;
+  editSessionRecords: RecordStore;
+  picker: PickerService;
+  media: MediaService;
+  exporter: ExportService;
+  secureStorage: SecureStorage;
+}
