@@ -1,10 +1,12 @@
 import type { DeviceService } from './device-service';
 import type { ExportService } from './export-service';
 import type { FileService } from './file-service';
+import type { IncomingService } from './incoming-service';
 import type { MediaService } from './media-service';
 import type { PickerService } from './picker-service';
 import type { RecordStore } from './record-store';
 import type { SecureStorage } from './secure-storage';
+import type { WidgetService } from './widget-service';
 
 /** Everything that an entry point hands to the app. */
 export interface Services {
@@ -18,4 +20,6 @@ export interface Services {
   media: MediaService;
   exporter: ExportService;
   secureStorage: SecureStorage;
+  incoming: IncomingService;
+  widget: WidgetService;
 }

@@ -1,0 +1,5 @@
+import '@expo/metro-runtime';
+
+import { startPreview } from './src/start-preview';
+
+void startPreview();
