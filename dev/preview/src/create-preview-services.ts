@@ -4,12 +4,14 @@ import { openBlobStorage } from './blob-storage';
 import { createDeviceService } from './device-service';
 import { createExportService } from './export-service';
 import { createFileService } from './file-service';
+import { createImageManipulationService } from './image-manipulation-service';
 import { createIncomingService } from './incoming-service';
 import { createMediaService } from './media-service';
 import { pickerService } from './picker-service';
 import { openPreviewDatabase } from './preview-database';
 import { createRecordStore } from './record-store';
 import { secureStorage } from './secure-storage';
+import { createViewCaptureService } from './view-capture-service';
 
 /** Creates a browser stand-in for every device service, and publishes their controls as `window.pixmillPreview`. */
 export async function createPreviewServices(apiUrl: string): Promise<Services> {
@@ -39,6 +41,8 @@ export async function createPreviewServices(apiUrl: string): Promise<Services> {
     editSessionRecords: createRecordStore(database, 'editSessions'),
     picker: pickerService,
     media: createMediaService(storage),
+    imageManipulation: createImageManipulationService(storage),
+    viewCapture: createViewCaptureService(storage),
     exporter: createExportService(database, storage),
     secureStorage,
     incoming,

@@ -1,11 +1,13 @@
 import type { DeviceService } from './device-service';
 import type { ExportService } from './export-service';
 import type { FileService } from './file-service';
+import type { ImageManipulationService } from './image-manipulation-service';
 import type { IncomingService } from './incoming-service';
 import type { MediaService } from './media-service';
 import type { PickerService } from './picker-service';
 import type { RecordStore } from './record-store';
 import type { SecureStorage } from './secure-storage';
+import type { ViewCaptureService } from './view-capture-service';
 import type { WidgetService } from './widget-service';
 
 /** Everything that an entry point hands to the app. */
@@ -18,6 +20,8 @@ export interface Services {
   editSessionRecords: RecordStore;
   picker: PickerService;
   media: MediaService;
+  imageManipulation: ImageManipulationService;
+  viewCapture: ViewCaptureService;
   exporter: ExportService;
   secureStorage: SecureStorage;
   incoming: IncomingService;
