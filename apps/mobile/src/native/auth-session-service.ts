@@ -1,0 +1,25 @@
+import { OAUTH_CLIENT_ID, OAUTH_REDIRECT_URI, OAUTH_SCOPE } from '@pixmill/contract/sign-in';
+import { AuthRequest, makeRedirectUri, Prompt } from 'expo-auth-session';
+
+import type { AuthSessionService } from '@/services/auth-session-service';
+
+export const authSessionService: AuthSessionService = {
+  async authorize({ authorizationEndpoint, extraParams }) {
+    // Expo Go has no custom scheme, so there `path` gives an exp:// address.
+    const redirectUri = makeRedirectUri({ native: OAUTH_REDIRECT_URI, scheme: 'pixmill', path: 'sign-in' });
+    const request = new AuthRequest({
+      clientId: OAUTH_CLIENT_ID,
+      scopes: [OAUTH_SCOPE],
+      prompt: Prompt.Login,
+      redirectUri,
+      extraParams,
+    });
+    // The page uses no cookie, and an ephemeral session skips the iOS alert about sharing them.
+    const result = await request.promptAsync({ authorizationEndpoint }, { preferEphemeralSession: true });
+    if (result.type === 'error') throw result.error ?? new Error('The authorization response has no error details');
+    if (result.type !== 'success') return undefined;
+    const { code } = result.params;
+    if (!code || !request.codeVerifier) throw new Error('The authorization response has no code');
+    return { code, codeVerifier: request.codeVerifier, redirectUri };
+  },
+};
