@@ -12,6 +12,8 @@ const STATUS_BY_OUTCOME = { cancel: 'cancelled', refuse: 'refused', defer: 'pend
 export type PurchaseOutcome = 'grant' | keyof typeof STATUS_BY_OUTCOME;
 
 export interface FakeBillingService extends BillingService {
+  /** Sets what is for sale. With no plans the app looks as it does in a build without a store. */
+  setPlans(plans: Plan[]): void;
   /** Sets how every later purchase ends. The first value is `grant`. */
   setPurchaseOutcome(outcome: PurchaseOutcome): void;
   /** Ends the paid period now. The server learns of it when Account or the Paywall next opens. */
@@ -21,6 +23,7 @@ export interface FakeBillingService extends BillingService {
 /** Returns a store that holds one subscription in memory. `openManagement` cancels its renewal, then expires it. */
 export function createFakeBillingService(): FakeBillingService {
   const subscriptionId = Math.random().toString(36).slice(2);
+  let plans = PLANS;
   let purchaseOutcome: PurchaseOutcome = 'grant';
   let entitlement: Entitlement | undefined;
 
@@ -33,9 +36,9 @@ export function createFakeBillingService(): FakeBillingService {
   }
 
   return {
-    getPlans: async () => PLANS,
+    getPlans: async () => plans,
     async purchase(planId) {
-      const plan = PLANS.find(({ id }) => id === planId);
+      const plan = plans.find(({ id }) => id === planId);
       if (!plan) throw new Error(`planId ${planId} is not for sale`);
       if (purchaseOutcome !== 'grant') return { status: STATUS_BY_OUTCOME[purchaseOutcome] };
       entitlement = createEntitlement(new Date(Date.now() + PERIOD_DAYS[plan.period] * DAY_MS), true);
@@ -46,6 +49,9 @@ export function createFakeBillingService(): FakeBillingService {
     async openManagement() {
       if (entitlement?.willRenew) entitlement = { ...entitlement, willRenew: false };
       else expireSubscription();
+    },
+    setPlans(nextPlans) {
+      plans = nextPlans;
     },
     setPurchaseOutcome(outcome) {
       purchaseOutcome = outcome;

@@ -1,5 +1,7 @@
 import type { Services } from '@/services/services';
 
+import { createFakeBillingService } from '../../billing/fake-billing-service';
+import { authSessionService } from './auth-session-service';
 import { openBlobStorage } from './blob-storage';
 import { createDeviceService } from './device-service';
 import { createExportService } from './export-service';
@@ -19,8 +21,10 @@ export async function createPreviewServices(apiUrl: string): Promise<Services> {
   const database = await openPreviewDatabase();
   const storage = await openBlobStorage(database);
   const incoming = createIncomingService(launch);
+  const billing = createFakeBillingService();
 
   window.pixmillPreview = {
+    billing,
     deniedPermissions: launch.deniedPermissions ?? [],
     isStorageFull: false,
     isKeptAwake: false,
@@ -45,6 +49,8 @@ export async function createPreviewServices(apiUrl: string): Promise<Services> {
     viewCapture: createViewCaptureService(storage),
     exporter: createExportService(database, storage),
     secureStorage,
+    authSession: authSessionService,
+    billing,
     incoming,
     widget: {
       async updateWidget(content) {

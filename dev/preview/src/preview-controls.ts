@@ -1,5 +1,7 @@
 import type { WidgetContent } from '@/services/widget-service';
 
+import type { FakeBillingService } from '../../billing/fake-billing-service';
+
 export type Permission = 'library' | 'camera' | 'saveToPhotos';
 export type ExportDestination = 'photos' | 'files' | 'shareSheet';
 
@@ -13,6 +15,7 @@ export interface PreviewControls {
   deniedPermissions: Permission[];
   /** While true, each write to the app's storage fails with `StorageFullError`. */
   isStorageFull: boolean;
+  billing: FakeBillingService;
   isKeptAwake: boolean;
   systemSettingsOpenCount: number;
   widgetContent: WidgetContent | undefined;

@@ -1,3 +1,5 @@
+import type { AuthSessionService } from './auth-session-service';
+import type { BillingService } from './billing-service';
 import type { DeviceService } from './device-service';
 import type { ExportService } from './export-service';
 import type { FileService } from './file-service';
@@ -24,6 +26,8 @@ export interface Services {
   viewCapture: ViewCaptureService;
   exporter: ExportService;
   secureStorage: SecureStorage;
+  authSession: AuthSessionService;
+  billing: BillingService;
   incoming: IncomingService;
   widget: WidgetService;
 }

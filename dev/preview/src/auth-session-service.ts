@@ -1,6 +1,6 @@
 import { OAUTH_CLIENT_ID, OAUTH_SCOPE } from '@pixmill/contract/sign-in';
 
-import type { AuthSessionService } from '../../apps/mobile/src/services/auth-session-service';
+import type { AuthSessionService } from '@/services/auth-session-service';
 
 const CALLBACK_PATH = '/sign-in-callback.html';
 const POLL_INTERVAL_MS = 100;
