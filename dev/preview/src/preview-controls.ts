@@ -2,6 +2,8 @@ import type { WidgetContent } from '@/services/widget-service';
 
 import type { FakeBillingService } from '../../billing/fake-billing-service';
 
+import type { FakeBillingService } from '../../billing/fake-billing-service';
+
 export type Permission = 'library' | 'camera' | 'saveToPhotos';
 export type ExportDestination = 'photos' | 'files' | 'shareSheet';
 
@@ -19,6 +21,7 @@ export interface PreviewControls {
   isKeptAwake: boolean;
   systemSettingsOpenCount: number;
   widgetContent: WidgetContent | undefined;
+  billing: FakeBillingService;
   listExportedFiles(destination: ExportDestination): Promise<ExportedBlob[]>;
   listStoragePaths(): string[];
   /** Acts as another app that shares `files`. */

@@ -1,0 +1,25 @@
+const path = require('node:path');
+
+const rootDir = path.resolve(__dirname, '../..');
+
+module.exports = {
+  preset: 'jest-expo',
+  rootDir,
+  roots: ['<rootDir>/apps/mobile', '<rootDir>/test/app'],
+  testMatch: ['**/*.test.tsx'],
+  testTimeout: 120_000,
+  resolver: '<rootDir>/test/app/jest-resolver.cjs',
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['<rootDir>/test/app/jest-setup.tsx'],
+  moduleNameMapper: {
+    '^@/(.*)$': '<rootDir>/apps/mobile/src/$1',
+    // The React Native build needs XMLHttpRequest, whose Jest mock resolves every request with no data.
+    '^axios$': '<rootDir>/node_modules/axios/dist/node/axios.cjs',
+    '^@gorhom/bottom-sheet$': '<rootDir>/node_modules/@gorhom/bottom-sheet/src',
+    '^lucide-react-native/icons/(.*)$': '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
+  },
+  transformIgnorePatterns: [
+    '/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@gorhom|@shopify|nanoid))',
+    '/node_modules/(react-native-reanimated/plugin|@react-native/babel-preset)/',
+  ],
+};
