@@ -1,0 +1,6 @@
+// One import per weight: the package's root module would bundle all 18 font files.
+import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
+import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
+import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
+
+export const FONT_ASSETS = { Inter_400Regular, Inter_500Medium, Inter_600SemiBold };
