@@ -2,8 +2,6 @@ import type { WidgetContent } from '@/services/widget-service';
 
 import type { FakeBillingService } from '../../billing/fake-billing-service';
 
-import type { FakeBillingService } from '../../billing/fake-billing-service';
-
 export type Permission = 'library' | 'camera' | 'saveToPhotos';
 export type ExportDestination = 'photos' | 'files' | 'shareSheet';
 
@@ -17,7 +15,6 @@ export interface PreviewControls {
   deniedPermissions: Permission[];
   /** While true, each write to the app's storage fails with `StorageFullError`. */
   isStorageFull: boolean;
-  billing: FakeBillingService;
   isKeptAwake: boolean;
   systemSettingsOpenCount: number;
   widgetContent: WidgetContent | undefined;

@@ -1,0 +1,12 @@
+/** Returns `name` for number 1, and otherwise `name` with the number before its extension. */
+export function numberFileName(name: string, number: number): string {
+  return number === 1 ? name : name.replace(/(\.[^.]*)?$/, ` (${number})$1`);
+}
+
+/**
+ * Percent-encodes `name` more strictly than expo-file-system does. Android's URI parser throws on brackets, and its
+ * MIME type lookup fails on any punctuation other than `_.-()`.
+ */
+export function encodeFileName(name: string): string {
+  return encodeURIComponent(name).replace(/[!'*~]/g, (mark) => `%${mark.charCodeAt(0).toString(16).toUpperCase()}`);
+}
