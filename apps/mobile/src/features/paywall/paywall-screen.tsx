@@ -1,0 +1,57 @@
+import { computeRemainingUnits } from '@pixmill/contract/quota';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/button';
+import { showToast } from '@/components/ui/toast';
+import { UsageCard } from '@/features/account/usage-card';
+import { useAccount } from '@/features/account/use-account';
+import { useAccountActions } from '@/features/account/use-account-actions';
+import { useQuotaStore } from '@/features/quota/quota-store';
+import { useQuota } from '@/features/quota/use-quota';
+import type { RootScreenProps } from '@/navigation/routes';
+
+import { Offer } from './offer';
+import { PaywallLayout } from './paywall-layout';
+
+/** Opens over the form or job that ran out of units, which is intact when it closes. */
+export function PaywallScreen({ navigation, route }: RootScreenProps<'Paywall'>): ReactElement {
+  const { t } = useTranslation();
+  const { quota, remainingUnits } = useQuota();
+  const { isSignedIn } = useAccount();
+  const requiredUnits = route.params?.requiredUnits;
+
+  /** Signing in ends the Paywall only if it frees the blocked job. */
+  function hasEnoughUnits(): boolean {
+    const latestQuota = useQuotaStore.getState().quota;
+    if (!latestQuota || requiredUnits === undefined) return false;
+    return computeRemainingUnits(latestQuota) >= requiredUnits;
+  }
+
+  const actions = useAccountActions((outcome) => {
+    if (outcome !== 'subscribed' && outcome !== 'signedIn') return;
+    if (navigation.isFocused() && (outcome === 'subscribed' || hasEnoughUnits())) navigation.goBack();
+    showToast(t(`account.outcomes.${outcome}`));
+  });
+
+  function getReason(): string | undefined {
+    if (remainingUnits === 0) return t('paywall.exhausted');
+    if (remainingUnits === undefined || requiredUnits === undefined || remainingUnits >= requiredUnits)
+      return undefined;
+    return t('paywall.shortfall', { count: requiredUnits, remaining: remainingUnits });
+  }
+
+  const reason = getReason();
+  if (!isSignedIn || quota?.tier !== 'subscriber') {
+    return <Offer quota={quota} reason={reason} isSignedIn={isSignedIn} actions={actions} />;
+  }
+  return (
+    <PaywallLayout
+      title={t(reason ? 'paywall.blockedTitle' : 'account.outcomes.subscribed')}
+      sentences={[reason]}
+      footer={<Button label={t('common.done')} onPress={() => navigation.goBack()} />}
+    >
+      <UsageCard quota={quota} />
+    </PaywallLayout>
+  );
+}
