@@ -17,3 +17,18 @@ export class TaskError extends Error {
     this.inputIndex = options.inputIndex;
   }
 }
+
+/** Throws `CORRUPT_FILE` with `message` unless `condition` is truthy. */
+export function assertValidFile(condition: unknown, message: string): asserts condition {
+  if (!condition) throw new TaskError('CORRUPT_FILE', message);
+}
+
+/** Runs `parse` and reports what it throws, such as the `RangeError` of a read past the end, as `CORRUPT_FILE`. */
+export function runParser<Result>(structureName: string, parse: () => Result): Result {
+  try {
+    return parse();
+  } catch (error) {
+    if (error instanceof TaskError) throw error;
+    throw new TaskError('CORRUPT_FILE', `${structureName} is malformed`, { cause: error });
+  }
+}
