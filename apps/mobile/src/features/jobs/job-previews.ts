@@ -8,7 +8,7 @@ import { getJobDirectory, patchItems, updateJob } from './job-repository';
 import { getJob } from './job-store';
 import { Semaphore } from './semaphore';
 
-const THUMBNAIL_MAX_SIDE = 256;
+const THUMBNAIL_MAX_SIDE = 384;
 const PREVIEW_MAX_SIDE = 1600;
 const OPAQUE_FORMATS: FileFormat[] = ['jpg', 'heic', 'bmp', 'mp4', 'mov', 'webm'];
 

@@ -77,11 +77,13 @@ export function getOutputs(job: Job): JobOutput[] {
   return job.items.flatMap((item) => item.output ?? []);
 }
 
-/** Returns the items that failed for a reason of their own, not through Cancel or another page of the PDF. */
+/** Returns whether the item failed for a reason of its own, not through Cancel or another page of the PDF. */
+export function hasItemFailed({ state, errorCode }: JobItem): boolean {
+  return state === 'failed' && errorCode !== 'CANCELLED' && errorCode !== 'OTHER_PAGE_FAILED';
+}
+
 export function getFailedItems(job: Job): JobItem[] {
-  return job.items.filter(
-    ({ state, errorCode }) => state === 'failed' && errorCode !== 'CANCELLED' && errorCode !== 'OTHER_PAGE_FAILED',
-  );
+  return job.items.filter(hasItemFailed);
 }
 
 /** Returns the storage path of a small picture of the job, if the device could make one. */

@@ -1,0 +1,90 @@
+import { Image } from 'expo-image';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useIsTablet } from '@/components/layout/use-is-tablet';
+import { Card } from '@/components/ui/card';
+import { Icon } from '@/components/ui/icon';
+import { ProgressRing } from '@/components/ui/progress-ring';
+import { Text } from '@/components/ui/text';
+import { TOOL_CATALOG } from '@/features/tool-screen/tool-catalog';
+import { useFormatters } from '@/i18n/use-formatters';
+import { useServices } from '@/services/services-context';
+import { createThemedStyles } from '@/theme/theme';
+import { DURATIONS_MS, RADII, SPACING } from '@/theme/tokens';
+
+import { isCombinedPdf, isItemFinished, type Job } from './job';
+import { useJobProgress } from './progress-store';
+
+const RING_STROKE = 6;
+const RING_GAP = 8;
+
+/** The whole job's progress, as a ring around the picture that is next to finish. */
+export function ProgressSummary({ job }: { job: Job }): ReactElement {
+  const { t } = useTranslation();
+  const { formatPercent } = useFormatters();
+  const styles = useStyles();
+  const { files } = useServices();
+  const isTablet = useIsTablet();
+  const progress = useJobProgress(job.id) ?? 1;
+  const thumbnailPath = (job.items.find((item) => !isItemFinished(item)) ?? job.items.at(-1))?.thumbnailPath;
+  const ringSize = isTablet ? 240 : 164;
+  const pictureSize = ringSize - 2 * (RING_STROKE + RING_GAP);
+  const doneCount = job.items.filter((item) => item.state === 'done').length;
+  const hasSeveralOutputs = job.items.length > 1 && !isCombinedPdf(job);
+  return (
+    <Card style={[styles.card, isTablet && styles.tabletCard]}>
+      <View
+        accessible
+        role="progressbar"
+        aria-label={t('jobs.progress')}
+        aria-valuemin={0}
+        aria-valuemax={100}
+        aria-valuenow={Math.round(progress * 100)}
+        style={styles.progress}
+      >
+        <ProgressRing progress={progress} size={ringSize} strokeWidth={RING_STROKE}>
+          <View aria-hidden style={[styles.picture, { width: pictureSize, height: pictureSize }]}>
+            {thumbnailPath ? (
+              <Image
+                source={{ uri: files.getUri(thumbnailPath) }}
+                cachePolicy="memory"
+                transition={DURATIONS_MS.long}
+                style={StyleSheet.absoluteFill}
+              />
+            ) : (
+              <Icon icon={TOOL_CATALOG[job.tool].icon} size={ringSize / 4} color="accent" />
+            )}
+          </View>
+        </ProgressRing>
+        <Text variant="pageTitle" isNumeric>
+          {formatPercent(progress)}
+        </Text>
+      </View>
+      {hasSeveralOutputs && (
+        <Text color="textSecondary" isCentered isNumeric>
+          {t('jobs.doneCount', { done: doneCount, total: job.items.length })}
+        </Text>
+      )}
+      {(job.tool === 'ai_edit' || job.tool === 'text_to_image') && (
+        <Text color="textSecondary" isCentered numberOfLines={3}>
+          {job.options.prompt}
+        </Text>
+      )}
+    </Card>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  card: { justifyContent: 'center', gap: SPACING.xs, padding: SPACING.xl },
+  tabletCard: { flexGrow: 1 },
+  progress: { alignItems: 'center', gap: SPACING.lg },
+  picture: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    borderRadius: RADII.capsule,
+    backgroundColor: colors.accentFill,
+  },
+}));

@@ -1,0 +1,70 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Card } from '@/components/ui/card';
+import { Metric } from '@/components/ui/metric';
+import { ProgressBar } from '@/components/ui/progress-bar';
+import { Text } from '@/components/ui/text';
+import { isCombinedPdf, type Job, type JobItem, type JobOutput, sumJobSizes } from '@/features/jobs/job';
+import { getDimensions } from '@/features/picker/get-dimensions';
+import { useFormatters } from '@/i18n/use-formatters';
+import { SPACING } from '@/theme/tokens';
+
+interface SizeCardProps {
+  job: Job;
+  item: JobItem;
+  output: JobOutput;
+}
+
+/** The sizes before and after, with the output's name, format and dimensions. */
+export function SizeCard({ job, item, output }: SizeCardProps): ReactElement {
+  const { t } = useTranslation();
+  const { splitBytes, formatChange, formatDimensions } = useFormatters();
+  const inputBytes = isCombinedPdf(job) ? sumJobSizes(job).inputBytes : item.input?.sizeBytes;
+  const isSmaller = inputBytes !== undefined && output.sizeBytes < inputBytes;
+  const dimensions = output.format === 'pdf' ? undefined : getDimensions(output);
+  const details = [
+    output.format.toUpperCase(),
+    isCombinedPdf(job) && t('result.pageCount', { count: job.items.length }),
+    dimensions && formatDimensions(dimensions),
+    output.notices.includes('location_removed') && t('notices.locationRemoved'),
+  ].filter(Boolean);
+
+  return (
+    <Card>
+      {inputBytes ? (
+        <View style={styles.metrics}>
+          <Metric label={t('result.before')} {...splitBytes(inputBytes)} color="textSecondary" style={styles.metric} />
+          <Metric label={t('result.after')} {...splitBytes(output.sizeBytes)} style={styles.metric} />
+          <Text
+            variant="heading"
+            color={isSmaller ? 'success' : 'textSecondary'}
+            maxFontSizeMultiplier={1.3}
+            style={styles.change}
+          >
+            {formatChange(inputBytes, output.sizeBytes)}
+          </Text>
+        </View>
+      ) : (
+        <Metric label={t('result.size')} {...splitBytes(output.sizeBytes)} />
+      )}
+      {isSmaller && <ProgressBar progress={output.sizeBytes / inputBytes} color="success" />}
+      <View style={styles.details}>
+        <Text variant="label" weight="500" numberOfLines={1} ellipsizeMode="middle">
+          {output.name}
+        </Text>
+        <Text variant="label" color="textSecondary">
+          {details.join(' · ')}
+        </Text>
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  metrics: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end', columnGap: SPACING.md },
+  metric: { flexGrow: 1 },
+  change: { paddingBottom: SPACING.xs },
+  details: { gap: 2 },
+});
