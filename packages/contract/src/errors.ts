@@ -18,6 +18,7 @@ export const ERROR_CODES = [
   'QUOTA',
   'NOT_FOUND',
   'TASK_CONFLICT',
+  'RECEIPT_IN_USE',
   'RATE_LIMITED',
 ] as const;
 
@@ -30,6 +31,7 @@ export const HTTP_STATUS_BY_ERROR_CODE: Record<ErrorCode, number> = {
   QUOTA: 402,
   NOT_FOUND: 404,
   TASK_CONFLICT: 409,
+  RECEIPT_IN_USE: 409,
   FILE_TOO_LARGE: 413,
   UNSUPPORTED_FORMAT: 415,
   CORRUPT_FILE: 422,

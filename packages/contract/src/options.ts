@@ -28,7 +28,7 @@ export const ASPECTS = ['1:1', '4:3', '3:4', '16:9', '9:16'] as const;
 export const DEFAULT_ICO_SIZE = 256;
 export const DEFAULT_BACKGROUND_COLOR = '#ffffff';
 
-function createIntegerSchema(range: Range): z.ZodNumber {
+export function createIntegerSchema(range: Range): z.ZodNumber {
   return z.number().int().min(range.min).max(range.max);
 }
 

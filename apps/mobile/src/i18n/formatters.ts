@@ -32,7 +32,7 @@ export function createFormatters(t: TFunction, language: string, dateLocale: str
   const decimalFormats = [0, 1, 2].map(
     (maximumFractionDigits) => new Intl.NumberFormat(language, { maximumFractionDigits }),
   );
-  const pixelFormat = new Intl.NumberFormat(language, { useGrouping: false });
+  const pixelFormat = new Intl.NumberFormat(language, { useGrouping: false, maximumFractionDigits: 1 });
   const secondsFormat = new Intl.NumberFormat(language, { minimumFractionDigits: 1, maximumFractionDigits: 1 });
   const percentFormat = new Intl.NumberFormat(language, { style: 'percent' });
   const timeFormat = new Intl.DateTimeFormat(dateLocale, { hour: 'numeric', minute: '2-digit' });

@@ -9,6 +9,8 @@ export type TabRoutes = { Tools: undefined; History: undefined; Account: undefin
 interface ToolParams {
   inputs?: InputFile[];
   prompt?: string;
+  /** The stored edit that the editor resumes. */
+  sessionId?: string;
 }
 
 /** Each tool's route is named by its `toolId`. */

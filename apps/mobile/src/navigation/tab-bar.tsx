@@ -6,9 +6,8 @@ import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import Svg from 'react-native-svg';
 
-import { Landscape } from '@/components/artwork/landscape';
+import { LogoMark } from '@/components/artwork/logo-mark';
 import { TAB_BAR_HEIGHT, useTabBarOffset } from '@/components/layout/tab-screen';
 import { useIsTablet } from '@/components/layout/use-is-tablet';
 import { Icon } from '@/components/ui/icon';
@@ -64,10 +63,8 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
   if (isTablet) {
     return (
       <View style={[styles.sidebar, { paddingTop: insets.top + SPACING.md }]}>
-        <View aria-hidden style={styles.logo}>
-          <Svg width={36} height={36}>
-            <Landscape x={18} y={18} size={36} />
-          </Svg>
+        <View style={styles.logo}>
+          <LogoMark size={36} />
         </View>
         <View role="tablist" style={styles.sidebarTabs}>
           {tabs}

@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/ui/icon-button';
 import { ProgressRing } from '@/components/ui/progress-ring';
-import { useActiveProgress } from '@/features/jobs/use-active-progress';
+import { useActiveProgress } from '@/features/jobs/progress-store';
 import { useFormatters } from '@/i18n/use-formatters';
 import { SIZES } from '@/theme/tokens';
 

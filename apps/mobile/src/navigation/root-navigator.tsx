@@ -1,0 +1,51 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+
+import { useIsTablet } from '@/components/layout/use-is-tablet';
+import { AccountScreen } from '@/features/account/account-screen';
+import { CompressScreen } from '@/features/compress/compress-screen';
+import { ConvertScreen } from '@/features/convert/convert-screen';
+import { HistoryScreen } from '@/features/history/history-screen';
+import { HomeScreen } from '@/features/home/home-screen';
+import { JobProgressScreen } from '@/features/jobs/job-progress-screen';
+import { PaywallScreen } from '@/features/paywall/paywall-screen';
+import { ResizeScreen } from '@/features/resize/resize-screen';
+import { ResultScreen } from '@/features/result/result-screen';
+import { PrivacyScreen } from '@/features/settings/privacy-screen';
+import { SettingsScreen } from '@/features/settings/settings-screen';
+
+import type { RootRoutes, TabRoutes } from './routes';
+import { TabBar } from './tab-bar';
+
+const Stack = createNativeStackNavigator<RootRoutes>();
+const Tabs = createBottomTabNavigator<TabRoutes>();
+
+function TabNavigator(): ReactElement {
+  // React Navigation reads 'left' as the start side.
+  const tabBarPosition = useIsTablet() ? 'left' : 'bottom';
+  return (
+    <Tabs.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false, tabBarPosition }}>
+      <Tabs.Screen name="Tools" component={HomeScreen} />
+      <Tabs.Screen name="History" component={HistoryScreen} />
+      <Tabs.Screen name="Account" component={AccountScreen} />
+    </Tabs.Navigator>
+  );
+}
+
+/** No screen is a native modal, because iOS would draw it over the sheets and toasts. */
+export function RootNavigator(): ReactElement {
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Screen name="Tabs" component={TabNavigator} />
+      <Stack.Screen name="convert" component={ConvertScreen} />
+      <Stack.Screen name="compress" component={CompressScreen} />
+      <Stack.Screen name="resize" component={ResizeScreen} />
+      <Stack.Screen name="JobProgress" component={JobProgressScreen} />
+      <Stack.Screen name="Result" component={ResultScreen} />
+      <Stack.Screen name="Paywall" component={PaywallScreen} options={{ animation: 'slide_from_bottom' }} />
+      <Stack.Screen name="Settings" component={SettingsScreen} />
+      <Stack.Screen name="Privacy" component={PrivacyScreen} />
+    </Stack.Navigator>
+  );
+}
