@@ -6,7 +6,8 @@ import { type AuthOptions, createAuth, registerOAuthClient } from './auth';
 import type { Mailer } from './mailer';
 import { registerOAuthRoutes } from './oauth-routes';
 import { registerAssetRoutes } from './sign-in/asset-routes';
-import { type EmailLimits, registerPageRoutes } from './sign-in/page-routes';
+import type { EmailLimits } from './sign-in/email-limiter';
+import { registerPageRoutes } from './sign-in/page-routes';
 
 export interface AccountsOptions extends AuthOptions {
   mailer: Mailer;

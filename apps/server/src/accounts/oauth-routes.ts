@@ -21,7 +21,7 @@ export async function registerOAuthRoutes(
   }
 
   const schema = { hide: true };
-  app.get(AUTHORIZE_PATH, { schema, helmet: PAGE_HELMET_OPTIONS, exposeHeadRoute: false }, forwardRequest);
+  app.get(AUTHORIZE_PATH, { schema, helmet: PAGE_HELMET_OPTIONS }, forwardRequest);
   app.post(TOKEN_PATH, { schema }, forwardRequest);
   app.post(REVOKE_PATH, { schema }, forwardRequest);
 }

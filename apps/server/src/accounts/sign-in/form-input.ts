@@ -10,6 +10,13 @@ const ZERO_CODE_POINTS = [0x660, 0x6f0, 0x966, 0x9e6, 0xe50];
 
 const emailSchema = z.email().max(MAX_EMAIL_LENGTH);
 
+/** The fields of every form of the sign-in page, as the user typed them. */
+export const formSchema = z.object({
+  email: z.string().default(''),
+  code: z.string().default(''),
+  resend: z.literal('true').optional(),
+});
+
 /** Returns the canonical address, or undefined if `text` is not one address. NFKC converts full-width characters. */
 export function parseEmail(text: string): string | undefined {
   return emailSchema.safeParse(text.normalize('NFKC').replace(IGNORED_CHARACTERS, '').toLowerCase()).data;

@@ -1,8 +1,6 @@
-import { createHash } from 'node:crypto';
-
 import fastifyFormbody from '@fastify/formbody';
 import { lt, sql } from 'drizzle-orm';
-import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import type { FastifyInstance, FastifyReply } from 'fastify';
 import { z } from 'zod';
 
 import type { Database } from '../../database/connect';
@@ -12,22 +10,12 @@ import { insertDuration } from '../messages';
 import { verifications } from '../schema';
 import { createCodeEmail } from './code-email';
 import { PAGE_HELMET_OPTIONS, SEND_CODE_PATH, SIGN_IN_PATH, VERIFY_CODE_PATH } from './constants';
-import { parseCode, parseEmail } from './form-input';
+import { createEmailLimiter, type EmailLimits } from './email-limiter';
+import { formSchema, parseCode, parseEmail } from './form-input';
 import { getPageContext } from './page-context';
 import { type Notice, renderCodePage, renderEmailPage, renderResendPage, renderRestartPage } from './pages';
 
 const ROUTE_OPTIONS = { schema: { hide: true }, helmet: PAGE_HELMET_OPTIONS, bodyLimit: 4096 };
-
-const formSchema = z.object({
-  email: z.string().default(''),
-  code: z.string().default(''),
-  resend: z.literal('true').optional(),
-});
-
-export interface EmailLimits {
-  perIp: number;
-  perAddress: number;
-}
 
 interface PageRouteOptions {
   auth: Auth;
@@ -38,35 +26,6 @@ interface PageRouteOptions {
 
 function sendPage(reply: FastifyReply, status: number, page: string): FastifyReply {
   return reply.status(status).type('text/html; charset=utf-8').header('cache-control', 'no-store').send(page);
-}
-
-/** Returns a function that counts one email, and resolves with the seconds to wait if a limit is exceeded. */
-function createEmailLimiter(
-  app: FastifyInstance,
-  { perIp, perAddress }: EmailLimits,
-): (request: FastifyRequest) => Promise<number | undefined> {
-  // The address limit bounds code guessing and mail flooding from many IP addresses. Its key is a digest, so that the
-  // store holds no address.
-  const hashAddress = ({ body }: FastifyRequest): string =>
-    createHash('sha256')
-      .update(parseEmail(formSchema.parse(body).email) ?? '')
-      .digest('base64url');
-  const limiters = [
-    app.createRateLimit({ max: perIp, timeWindow: '1 hour', groupId: 'sign-in-ip' }),
-    app.createRateLimit({
-      max: perAddress,
-      timeWindow: '1 hour',
-      groupId: 'sign-in-address',
-      keyGenerator: hashAddress,
-    }),
-  ];
-  return async (request) => {
-    for (const checkLimit of limiters) {
-      const limit = await checkLimit(request);
-      if (!limit.isAllowed && limit.isExceeded) return limit.ttlInSeconds;
-    }
-    return undefined;
-  };
 }
 
 /** Registers the hosted sign-in: HTML forms that work without cookies and without JavaScript. */
