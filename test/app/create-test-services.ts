@@ -10,6 +10,7 @@ import { createFakeMediaService, type FakeMediaService } from './fake-media-serv
 import { createFakePickerService, type FakePickerService } from './fake-picker-service';
 import { createMemoryRecordStore } from './memory-record-store';
 import { createNodeFileService, type NodeFileService } from './node-file-service';
+import { createSharpImageManipulationService } from './sharp-image-manipulation-service';
 
 export interface TestServices extends Services {
   device: FakeDeviceService;
@@ -43,6 +44,8 @@ export function createTestServices(apiUrl: string, storageDirectory: string): Te
     editSessionRecords: createMemoryRecordStore(),
     picker: createFakePickerService(),
     media: createFakeMediaService(files),
+    imageManipulation: createSharpImageManipulationService(files),
+    viewCapture: { captureView: () => Promise.reject(new Error('Node cannot draw a view')) },
     exporter: createFakeExportService(),
     secureStorage: createMemorySecureStorage(),
     authSession: { authorize: async () => undefined },

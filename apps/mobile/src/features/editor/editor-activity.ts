@@ -1,10 +1,10 @@
 import { create } from 'zustand';
 
 interface EditorActivity {
-  /** True while an Editor screen is focused. The app must make no network request during that time. */
-  isOpen: boolean;
   /** The sessions that a mounted Editor screen holds. */
   openSessionIds: string[];
+  /** Increases when a stored session is deleted outside the Editor, so that every list reads the records again. */
+  deletionCount: number;
 }
 
-export const useEditorActivity = create<EditorActivity>(() => ({ isOpen: false, openSessionIds: [] }));
+export const useEditorActivity = create<EditorActivity>(() => ({ openSessionIds: [], deletionCount: 0 }));

@@ -59,3 +59,7 @@ export function hasUnsavedEdits({ appliedCount, exportedCount }: EditSession): b
 export function composeSession({ source, operations, appliedCount }: EditSession): Composition {
   return applyOperations(source, operations.slice(0, appliedCount));
 }
+
+export function discardOperations(session: EditSession): EditSession {
+  return { ...session, operations: [], appliedCount: 0, exportedCount: undefined };
+}

@@ -2,7 +2,7 @@ import type { Dimensions } from '@pixmill/contract/resize';
 import { z } from 'zod';
 
 import { CROP_RATIOS, type CropRatio, rotateCropRatio } from './crop';
-import { createRect, type Rect, rectSchema, transformRect } from './geometry';
+import { areRectsEqual, createRect, type Rect, rectSchema, transformRect } from './geometry';
 import { type Mark, markSchema } from './marks';
 import { createOrientationMatrix, flipOrientation, type Orientation, rotateOrientation, UPRIGHT } from './orientation';
 
@@ -65,4 +65,14 @@ export function applyOperations(source: Dimensions, operations: Operation[]): Co
 /** Returns the crop in oriented px. Its dimensions are those of the export. */
 export function getOrientedCrop({ source, crop, orientation }: Composition): Rect {
   return transformRect(createOrientationMatrix(source, orientation), crop);
+}
+
+/** Returns true if `resetFrame` would change nothing. */
+export function hasOriginalFrame({ source, crop, cropRatio, orientation }: Composition): boolean {
+  return (
+    areRectsEqual(crop, createRect(source)) &&
+    cropRatio === 'free' &&
+    !orientation.isFlipped &&
+    orientation.quarterTurns === 0
+  );
 }

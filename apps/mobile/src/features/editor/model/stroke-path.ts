@@ -1,5 +1,8 @@
 import { getMidpoint, type Point } from './geometry';
 
+/** In points. Closer samples record the finger's tremor rather than its path. */
+export const MIN_SAMPLE_DISTANCE = 2;
+
 /** Two decimals are invisible at any zoom and keep a stored session small. */
 export function roundPoint({ x, y }: Point): Point {
   return { x: Math.round(x * 100) / 100, y: Math.round(y * 100) / 100 };

@@ -15,7 +15,7 @@ import {
   subtractPoints,
 } from './geometry';
 
-export const MAX_ZOOM = 8;
+const MAX_ZOOM = 6;
 /** The space in points around the fitted picture, which leaves room for the crop handles. */
 const CANVAS_PADDING = 16;
 

@@ -1,0 +1,100 @@
+import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BackHandler, StyleSheet, TextInput, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Button } from '@/components/ui/button';
+import { Text } from '@/components/ui/text';
+import { createThemedStyles } from '@/theme/theme';
+import { COLORS, RADII, SIZES, SPACING } from '@/theme/tokens';
+import { TEXT_VARIANTS } from '@/theme/typography';
+
+import { MARK_COLORS } from '../model/pen';
+import { TEXT_LINE_HEIGHT } from '../model/text-layout';
+import { useEditorState, useEditorStore } from '../state/editor-context';
+import { finishText, getEditedText } from '../state/mark-actions';
+import { ColorSwatches } from './color-swatches';
+
+const MAX_TEXT_LENGTH = 500;
+const DARK_INKS = [MARK_COLORS.black, MARK_COLORS.navy, MARK_COLORS.blue];
+
+/** Edits a text mark above the keyboard. Every way out keeps the text; Undo takes it back. */
+export function TextComposer(): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const store = useEditorStore();
+  const editedMark = useEditorState(getEditedText);
+  const defaultColor = useEditorState(({ colors }) => colors.text);
+  const [text, setText] = useState(editedMark?.text ?? '');
+  const [color, setColor] = useState(editedMark?.color ?? defaultColor);
+  const fieldColors = DARK_INKS.includes(color) ? COLORS.light : COLORS.dark;
+  const title = editedMark ? t('editor.text.edit') : t('editor.text.add');
+
+  function submitText(): void {
+    finishText(store, text, color);
+  }
+
+  const handleBackPress = useEffectEvent(() => {
+    submitText();
+    return true;
+  });
+  useEffect(() => {
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
+    return () => subscription.remove();
+  }, []);
+
+  return (
+    <View role="dialog" aria-modal aria-label={title} onAccessibilityEscape={submitText} style={styles.overlay}>
+      <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-insets.bottom} style={styles.container}>
+        <View
+          style={[styles.content, { paddingTop: insets.top + SPACING.sm, paddingBottom: insets.bottom + SPACING.sm }]}
+        >
+          <View style={styles.header}>
+            <Text role="heading" variant="heading" style={styles.title}>
+              {title}
+            </Text>
+            <Button label={t('common.done')} size="small" onPress={submitText} />
+          </View>
+          <TextInput
+            aria-label={t('editor.modes.text')}
+            autoFocus
+            multiline
+            keyboardAppearance="dark"
+            maxLength={MAX_TEXT_LENGTH}
+            maxFontSizeMultiplier={TEXT_VARIANTS.value.maxFontScale}
+            placeholder={t('editor.text.placeholder')}
+            placeholderTextColor={fieldColors.textSecondary}
+            selectionColor={fieldColors.accent}
+            value={text}
+            onChangeText={setText}
+            style={[styles.field, { color, backgroundColor: fieldColors.surface }]}
+          />
+          <ColorSwatches value={color} onChange={setColor} />
+        </View>
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  overlay: { ...StyleSheet.absoluteFill, backgroundColor: colors.scrim },
+  container: { flex: 1, alignItems: 'center' },
+  content: { flex: 1, gap: SPACING.md, width: '100%', maxWidth: SIZES.sheetWidth },
+  header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingHorizontal: SPACING.lg },
+  title: { flex: 1 },
+  field: {
+    flex: 1,
+    maxHeight: 240,
+    marginHorizontal: SPACING.lg,
+    padding: SPACING.lg,
+    borderRadius: RADII.card,
+    fontSize: TEXT_VARIANTS.value.fontSize,
+    lineHeight: TEXT_VARIANTS.value.fontSize * TEXT_LINE_HEIGHT,
+    fontWeight: '600',
+    textAlign: 'center',
+    textAlignVertical: 'top',
+    outlineWidth: 0,
+  },
+}));

@@ -1,0 +1,59 @@
+import AArrowDown from 'lucide-react-native/icons/a-arrow-down';
+import AArrowUp from 'lucide-react-native/icons/a-arrow-up';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Plus from 'lucide-react-native/icons/plus';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Button } from '@/components/ui/button';
+import { IconButton } from '@/components/ui/icon-button';
+
+import { useEditorState, useEditorStore } from '../state/editor-context';
+import { getSelectedMark } from '../state/editor-store';
+import { deleteSelectedMark, SCALE_STEP, scaleSelectedMark, startNewText } from '../state/mark-actions';
+import { MarkColorSwatches } from './color-swatches';
+import { OptionRows } from './option-rows';
+
+export function TextOptions(): ReactElement {
+  const { t } = useTranslation();
+  const store = useEditorStore();
+  const markId = useEditorState((state) => getSelectedMark(state)?.id);
+  return (
+    <OptionRows choices={<MarkColorSwatches mode="text" />}>
+      {markId === undefined ? (
+        <Button
+          label={t('editor.text.add')}
+          icon={Plus}
+          variant="surface"
+          size="small"
+          onPress={() => startNewText(store)}
+          style={styles.add}
+        />
+      ) : (
+        <>
+          <IconButton icon={Plus} label={t('editor.text.add')} onPress={() => startNewText(store)} />
+          <IconButton
+            icon={Pencil}
+            label={t('editor.text.edit')}
+            onPress={() => store.setState({ textTarget: { markId } })}
+          />
+          <IconButton
+            icon={AArrowDown}
+            label={t('editor.text.smaller')}
+            onPress={() => scaleSelectedMark(store, 1 / SCALE_STEP)}
+          />
+          <IconButton
+            icon={AArrowUp}
+            label={t('editor.text.larger')}
+            onPress={() => scaleSelectedMark(store, SCALE_STEP)}
+          />
+          <IconButton icon={Trash} label={t('common.delete')} onPress={() => deleteSelectedMark(store)} />
+        </>
+      )}
+    </OptionRows>
+  );
+}
+
+const styles = StyleSheet.create({ add: { flexShrink: 1 } });
