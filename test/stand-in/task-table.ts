@@ -30,6 +30,7 @@ export type TaskOutcome =
   | { output?: Partial<Omit<TaskOutput, 'sizeBytes'>>; bytes?: Buffer };
 
 interface Task {
+  id: string;
   installId: string;
   upload?: { bytes: Buffer; format: InputFormat };
   request?: ToolRequest;
@@ -46,6 +47,10 @@ function getOutputFormat(request: ToolRequest, inputFormat: InputFormat = 'png')
   if (request.tool === 'pdf') return 'pdf';
   if (isAiTool(request.tool)) return 'png';
   return inputFormat === 'heic' || isVideoFormat(inputFormat) ? REPLACEMENT_FORMATS[inputFormat] : inputFormat;
+}
+
+function isStartable({ status }: Task): boolean {
+  return status.state === 'draft' || status.state === 'failed';
 }
 
 function getPageTaskIds(taskId: string, request: ToolRequest | undefined): string[] {
@@ -109,13 +114,15 @@ export class TaskTable {
     const pageTaskIds = getPageTaskIds(taskId, request);
     if (pageTaskIds[0] !== taskId) throw new StandInError('INVALID_REQUEST', 'taskId must be first in options.order');
 
-    const isNew = request.tool === 'text_to_image' && !this.tasks.has(taskId);
+    const isNew = request.tool === 'text_to_image' && !this.allTasks.some((task) => task.id === taskId);
     const existingTask = isNew ? undefined : this.getTask(installId, taskId);
-    if (existingTask && existingTask.status.state !== 'draft' && existingTask.status.state !== 'failed') {
+    if (existingTask && !isStartable(existingTask)) {
       if (isDeepStrictEqual(existingTask.request, request)) return;
       throw new StandInError('TASK_CONFLICT', `task ${taskId} was started with another request`);
     }
-    const uploads = isNew ? [] : pageTaskIds.flatMap((id) => this.getTask(installId, id).upload ?? []);
+    const pages = isNew ? [] : pageTaskIds.map((id) => this.getTask(installId, id));
+    if (!pages.every(isStartable)) throw new StandInError('TASK_CONFLICT', 'a task in options.order was started');
+    const uploads = pages.flatMap((page) => page.upload ?? []);
     if (uploads.some(({ format }) => isVideoFormat(format) !== (request.tool === 'video_gif'))) {
       throw new StandInError('UNSUPPORTED_FORMAT', `tool ${request.tool} does not accept the upload`);
     }
@@ -164,7 +171,7 @@ export class TaskTable {
   }
 
   private addTask(taskId: string, installId: string, upload?: Task['upload']): Task {
-    const task: Task = { installId, upload, status: { state: 'draft', progress: 0 }, chargedUnits: 0 };
+    const task: Task = { id: taskId, installId, upload, status: { state: 'draft', progress: 0 }, chargedUnits: 0 };
     this.tasks.set(taskId, task);
     this.allTasks.push(task);
     return task;

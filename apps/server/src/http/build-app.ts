@@ -28,7 +28,8 @@ export interface AppOptions extends TaskRouteOptions {
 function recordRequests(app: ApiInstance, { metrics }: ServerContext): void {
   app.addHook('onResponse', ({ log, method, routeOptions }, { statusCode, elapsedTime }, done) => {
     const route = routeOptions.url ?? 'unknown';
-    log.info({ method, route, statusCode, durationMs: Math.round(elapsedTime) }, 'request completed');
+    const level = route === '/health' ? 'debug' : 'info';
+    log[level]({ method, route, statusCode, durationMs: Math.round(elapsedTime) }, 'request completed');
     metrics.requestDuration.observe({ method, route, status: statusCode }, elapsedTime / 1000);
     done();
   });

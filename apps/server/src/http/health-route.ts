@@ -9,7 +9,6 @@ export function registerHealthRoute(app: ApiInstance, database: Database): void 
   app.get(
     '/health',
     {
-      logLevel: 'warn',
       schema: {
         summary: 'Check that the database and a worker are ready',
         security: [],
