@@ -7,15 +7,7 @@ import { ApiError, hasErrorCode } from '@/services/api-error';
 import { StorageFullError } from '@/services/file-service';
 import type { Services } from '@/services/services';
 
-import {
-  isCombinedPdf,
-  isItemFinished,
-  isItemWaiting,
-  type ItemErrorCode,
-  type Job,
-  type JobItem,
-  type ServerJob,
-} from '../job';
+import { isCombinedPdf, isItemFinished, type ItemErrorCode, type Job, type JobItem, type ServerJob } from '../job';
 import { getJobDirectory, patchItems, updateJob } from '../job-repository';
 import { getJob } from '../job-store';
 import { assignOutputNames } from '../output-name';
@@ -40,6 +32,10 @@ function getErrorCode(error: unknown): ItemErrorCode {
   return error instanceof ApiError ? error.code : 'INTERNAL';
 }
 
+function createQuotaError(): ApiError {
+  return new ApiError('QUOTA', 'an earlier item of the job exceeded the quota');
+}
+
 /** Takes each unfinished item of one job to `done` or `failed`, continuing from whatever the server already has. */
 export class JobRun {
   private readonly job: ServerJob;
@@ -47,6 +43,7 @@ export class JobRun {
   private readonly controller = new AbortController();
   /** Aborts after a 402, which fails the items that have not been charged yet. */
   private readonly quotaController = new AbortController();
+  private readonly chargedItemIds = new Set<string>();
 
   constructor(job: ServerJob, options: JobRunOptions) {
     this.job = job;
@@ -68,6 +65,9 @@ export class JobRun {
     const [firstItem, ...otherItems] = this.job.items.filter((item) => !isItemFinished(item));
     if (!firstItem) return;
     const items: ItemGroup = [firstItem, ...otherItems];
+    // The app was killed after one page had failed, and the other pages alone would make an incomplete PDF.
+    if (isCombinedPdf(this.job) && items.length < this.job.items.length)
+      return this.failItems(items, 'OTHER_PAGE_FAILED');
     const groups = isCombinedPdf(this.job) ? [items] : items.map((item): ItemGroup => [item]);
     await Promise.all(groups.map((group) => this.processGroup(group).catch((error) => this.failGroup(group, error))));
   }
@@ -85,6 +85,7 @@ export class JobRun {
       if (taskId === undefined) return;
       status = undefined;
     }
+    for (const { id } of group) this.chargedItemIds.add(id);
     if (status?.state !== 'done' && status?.state !== 'failed') {
       reportProgress({ state: 'processing', fraction: 0 });
       status = await tasks.waitForTask(taskId, this.job.tool, signal, reportProgress);
@@ -111,7 +112,7 @@ export class JobRun {
       return undefined;
     }
 
-    if (this.quotaController.signal.aborted) throw new ApiError('QUOTA', 'an earlier item exceeded the quota');
+    if (this.quotaController.signal.aborted) throw createQuotaError();
     const request = this.createRequest(group[0], order);
     const { quota } = await this.options.tasks.startTask({ ...request, taskId }, this.controller.signal);
     this.options.onQuotaChanged(quota);
@@ -126,26 +127,24 @@ export class JobRun {
 
   /** Returns the id of a task that holds the item's input. `hasTask` is undefined if the server was not asked yet. */
   private async prepareTaskId(item: JobItem, hasTask: boolean | undefined): Promise<string> {
-    const { services, tasks } = this.options;
-    const { input, remoteTaskId } = item;
+    const { remoteTaskId } = item;
+    const { tasks } = this.options;
     const isReusable = remoteTaskId && (hasTask ?? (await tasks.findTask(remoteTaskId, this.controller.signal)));
-    const upload = (signal: AbortSignal): Promise<string> =>
-      input
-        ? tasks.uploadInput(input, signal, (progress) => this.reportProgress([item], progress))
-        : Promise.resolve(services.device.createUuid());
-    const taskId = isReusable
-      ? remoteTaskId
-      : await runInterruptible(
-          this.controller.signal,
-          (interrupt) =>
-            subscribeToAbort(this.quotaController.signal, () =>
-              interrupt(new ApiError('QUOTA', 'an earlier item exceeded the quota')),
-            ),
-          upload,
-        );
+    const taskId = isReusable ? remoteTaskId : await this.createTaskId(item);
     // The id is stored before the debit, so that a restart finds the task instead of paying for another.
     await this.updateItems([item], { state: 'processing', remoteTaskId: taskId });
     return taskId;
+  }
+
+  private async createTaskId(item: JobItem): Promise<string> {
+    const { services, tasks } = this.options;
+    const { input } = item;
+    if (!input) return services.device.createUuid();
+    return runInterruptible(
+      this.controller.signal,
+      (interrupt) => subscribeToAbort(this.quotaController.signal, () => interrupt(createQuotaError())),
+      (signal) => tasks.uploadInput(input, signal, (progress) => this.reportProgress([item], progress)),
+    );
   }
 
   private async storeOutput(group: ItemGroup, { output, outputUrl }: TaskStatus): Promise<void> {
@@ -185,9 +184,11 @@ export class JobRun {
 
   private async failGroup(group: ItemGroup, error: unknown): Promise<void> {
     if (hasErrorCode(error, 'QUOTA') && !this.quotaController.signal.aborted && !this.isAborted) {
-      const waitingItems = this.getLatestItems(this.job.items).filter(isItemWaiting);
+      const unchargedItems = this.job.items.filter(
+        (item) => !isItemFinished(item) && !this.chargedItemIds.has(item.id),
+      );
       this.quotaController.abort();
-      this.options.onQuotaExceeded(computeUnitCost(this.job.tool, group.length + waitingItems.length));
+      this.options.onQuotaExceeded(computeUnitCost(this.job.tool, unchargedItems.length));
     }
     await this.failItems(group, getErrorCode(error));
   }

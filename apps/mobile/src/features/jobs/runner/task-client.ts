@@ -41,22 +41,23 @@ export class TaskClient {
   }
 
   /** Returns the id of the draft task. */
-  uploadInput(input: InputFile, signal: AbortSignal, reportProgress: ReportProgress): Promise<string> {
-    const reportQueued = (): void => reportProgress({ state: 'queued', fraction: 0 });
-    return this.uploadQueue.runUpload(
-      signal,
-      (attemptSignal, reportFraction) =>
-        this.sendWithRetries(attemptSignal, (requestSignal) => {
-          const onProgress = (fraction: number): void => {
-            // axios delivers a throttled progress event after an abort.
-            if (requestSignal.aborted) return;
-            reportFraction(fraction);
-            reportProgress({ state: 'uploading', fraction });
-          };
-          onProgress(0);
-          return this.api.uploadFile(input.path, MIME_TYPES[input.format], { signal: requestSignal, onProgress });
-        }),
-      reportQueued,
+  uploadInput(input: InputFile, signal: AbortSignal, report: ReportProgress): Promise<string> {
+    const upload = (attemptSignal: AbortSignal, reportFraction: (fraction: number) => void): Promise<string> => {
+      let isSettled = false;
+      const onProgress = (fraction: number): void => {
+        // axios throttles progress events, so the last one can arrive after the response or the abort.
+        if (isSettled) return;
+        reportFraction(fraction);
+        report({ state: 'uploading', fraction });
+      };
+      onProgress(0);
+      return this.api
+        .uploadFile(input.path, MIME_TYPES[input.format], { signal: attemptSignal, onProgress })
+        .finally(() => (isSettled = true));
+    };
+    const reportQueued = (): void => report({ state: 'queued', fraction: 0 });
+    return this.sendWithRetries(signal, (requestSignal) =>
+      this.uploadQueue.runUpload(requestSignal, upload, reportQueued),
     );
   }
 
