@@ -1,8 +1,8 @@
 import { type AccountsOptions, createAccounts } from '@pixmill/server/accounts/create-accounts';
 import type { Accounts, AccountsContext } from '@pixmill/server/http/types';
 
+import { createDevMailer } from './dev-mailer';
 import { fakeReceiptVerifier } from './fake-receipt-verifier';
-import { printingMailer } from './printing-mailer';
 import { createTestLogins } from './test-logins';
 
 /** Matches the redirect URIs of Expo Go and of the preview. */
@@ -14,12 +14,20 @@ export type DevAccountsOptions = Pick<AccountsOptions, 'publicUrl'> &
 
 export async function createDevAccounts(context: AccountsContext, options: DevAccountsOptions): Promise<Accounts> {
   await createTestLogins(context);
-  return createAccounts(context, {
+  const devMailer = createDevMailer();
+  const accounts = await createAccounts(context, {
     publicUrl: options.publicUrl,
     secret: 'pixmill-development-secret-4f9c2a7e81d35b60',
     redirectUriPattern: REDIRECT_URI_PATTERN,
-    mailer: options.mailer ?? printingMailer,
+    mailer: options.mailer ?? devMailer,
     receiptVerifier: options.receiptVerifier ?? fakeReceiptVerifier,
     emailsPerHour: options.emailsPerHour ?? { perIp: 1_000_000, perAddress: 1_000_000 },
   });
+  return {
+    ...accounts,
+    async registerSignInRoutes(app) {
+      devMailer.registerInboxRoute(app);
+      await accounts.registerSignInRoutes(app);
+    },
+  };
 }

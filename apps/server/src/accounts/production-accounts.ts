@@ -1,5 +1,6 @@
 import { noStoreReceiptVerifier } from '../billing/receipt-verifier';
 import type { Accounts, AccountsContext } from '../http/types';
+import { StartupError } from '../startup-error';
 import { createAccounts } from './create-accounts';
 import type { AccountsEnvironment } from './environment';
 import { createSmtpMailer, type SmtpSettings } from './mailer';
@@ -8,7 +9,7 @@ const IMPLICIT_TLS_PORT = 465;
 
 function getSmtpSettings(environment: AccountsEnvironment): SmtpSettings {
   const { SMTP_PORT: port, SMTP_USER: user, SMTP_PASSWORD: pass } = environment;
-  if (Boolean(user) !== Boolean(pass)) throw new Error('SMTP_USER and SMTP_PASSWORD must be set together');
+  if (Boolean(user) !== Boolean(pass)) throw new StartupError('SMTP_USER and SMTP_PASSWORD must be set together');
   return {
     host: environment.SMTP_HOST,
     port,

@@ -206,7 +206,7 @@ describe('the language and the theme', () => {
 
   it('serves every asset of the page itself', async () => {
     const page = await (await fetch(flow.pageUrl)).text();
-    const paths = [...page.matchAll(/(?:href|src)="([^"]+)"/g)].map(([, path]) => path);
+    const paths = [...page.matchAll(/(?:href|src)="([^"#]+)"/g)].map(([, path]) => path);
     paths.push('/sign-in/assets/inter/files/inter-latin-wght-normal.woff2');
 
     const responses = await Promise.all(paths.map((path) => fetch(`${server.url}${path}`)));

@@ -3,11 +3,8 @@ import { isRtlLanguage } from '@pixmill/contract/languages';
 import { insertDuration } from '../messages';
 import { ASSETS_PATH, CODE_LIFETIME_MINUTES, SEND_CODE_PATH, SIGN_IN_PATH, VERIFY_CODE_PATH } from './constants';
 import { html, type Html } from './html';
+import { LOGO } from './logo';
 import type { PageContext } from './page-context';
-
-const LOGO = html`<svg width="32" height="32" viewBox="0 0 32 32" aria-hidden="true">
-  <rect width="32" height="32" rx="9" fill="#FF7A3D" />
-</svg>`;
 
 /** `error` refers to the field, `warning` to the request as a whole. */
 export interface Notice {

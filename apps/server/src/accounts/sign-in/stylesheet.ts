@@ -28,6 +28,7 @@ main { display: grid; grid-template-columns: minmax(0, 1fr); gap: 24px; max-widt
 @media (min-width: 600px) and (min-height: 700px) { main { margin-top: 12vh; } }
 
 .brand { display: flex; align-items: center; gap: 10px; padding-inline: 4px; font-size: 1.0625rem; font-weight: 600; }
+.brand svg { flex: none; border-radius: 23%; }
 header { display: grid; grid-template-columns: minmax(0, 1fr); gap: 8px; padding-inline: 4px; }
 header p { color: var(--textSecondary); }
 header bdi { color: var(--text); font-weight: 500; }
