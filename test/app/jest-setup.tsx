@@ -22,6 +22,9 @@ jest.mock('expo-font', () => ({
 }));
 jest.mock('expo-video', () => jest.requireActual('./expo-video-mock'));
 
+// The test renderer has no native view tags, and the sheet warns without one.
+jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({ findNodeHandle: () => 1 }));
+
 // FlashList renders no row until it has measured its parent.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
@@ -47,6 +50,8 @@ jest.mock('zustand', () => {
 });
 
 beforeEach(async () => {
+  // The app does real file and HTTP I/O, so updates arrive outside `act`; tests wait for them with `findBy` queries.
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
   for (const resetStore of mockStoreResets) resetStore();
   await AsyncStorage.clear();
 });

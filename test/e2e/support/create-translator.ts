@@ -21,6 +21,7 @@ export async function createTranslator(language: Language): Promise<Translate> {
     fallbackLng: 'en',
     resources: { en: await readLocale('en'), [language]: await readLocale(language) },
     interpolation: { escapeValue: false },
+    showSupportNotice: false,
   });
   return (key, values) => {
     if (!i18n.exists(key, values)) throw new Error(`Translation key ${key} does not exist`);

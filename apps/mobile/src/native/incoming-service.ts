@@ -46,12 +46,12 @@ function createExternalFile(uri: string): ExternalFile {
   }
 }
 
-/** Throws in Expo Go, which has no share extension, and on Android if a sender's provider refuses access. */
-function readPayloads(): SharePayload[] | undefined {
+/** Returns no payload in Expo Go, where the call throws for lack of a share extension. */
+function readPayloads(): SharePayload[] {
   try {
     return getSharedPayloads();
   } catch {
-    return undefined;
+    return [];
   }
 }
 
@@ -70,7 +70,7 @@ async function resolveSharedFiles(payloads: SharePayload[]): Promise<ExternalFil
 
 async function deliverShare(listener: FileListener): Promise<void> {
   const payloads = readPayloads();
-  if (!payloads?.length) return;
+  if (payloads.length === 0) return;
   try {
     await listener(await resolveSharedFiles(payloads));
   } finally {
