@@ -12,6 +12,7 @@ import { deflateBlocks } from './parallel-deflate';
 const MIN_PARALLEL_PIXEL_COUNT = 1_000_000;
 const BLOCK_BYTES = 1_000_000;
 const FILTER_UP = 2;
+const HIGH_BITS = 0x80808080 | 0;
 /** The PNG colour type for each channel count. */
 const COLOR_TYPES = { 1: 0, 2: 4, 3: 2, 4: 6 };
 
@@ -54,6 +55,21 @@ function* filterRows({ data, info }: RenderedImage): Generator<Buffer> {
   }
 }
 
+/** Subtracts four bytes at a time; setting each byte's high bit first keeps borrows from crossing bytes. */
 function subtractRow(row: Buffer, previousRow: Buffer, target: Buffer): void {
-  for (let index = 0; index < row.length; index += 1) target[index] = (row[index] ?? 0) - (previousRow[index] ?? 0);
+  const [rowView, previousView, targetView] = [createView(row), createView(previousRow), createView(target)];
+  const wordBytes = row.length - (row.length % 4);
+  for (let offset = 0; offset < wordBytes; offset += 4) {
+    const word = rowView.getInt32(offset, true);
+    const previousWord = previousView.getInt32(offset, true);
+    const difference = ((word | HIGH_BITS) - (previousWord & ~HIGH_BITS)) ^ ((word ^ ~previousWord) & HIGH_BITS);
+    targetView.setInt32(offset, difference, true);
+  }
+  for (let offset = wordBytes; offset < row.length; offset += 1) {
+    targetView.setUint8(offset, rowView.getUint8(offset) - previousView.getUint8(offset));
+  }
+}
+
+function createView(bytes: Buffer): DataView {
+  return new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
 }

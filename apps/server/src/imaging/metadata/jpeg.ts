@@ -31,7 +31,7 @@ export function writeJpegMetadata(data: Buffer, metadata: ImageMetadata): Buffer
 }
 
 /** Yields the segments up to the first EOI, after which come gain maps and the video of a motion photo. */
-function* readSegments(data: Buffer): Generator<Segment> {
+export function* readSegments(data: Buffer): Generator<Segment> {
   for (let offset = findMarker(data, SOI_BYTES); ;) {
     const marker = data.readUInt8(offset + 1);
     if (marker === MARKERS.eoi) return yield { marker, bytes: data.subarray(offset, offset + 2) };
@@ -53,7 +53,11 @@ function findMarker(data: Buffer, start: number): number {
 
 /** The markers from APP0 up are application data and comments; of those, decoding needs only two. */
 function isImageSegment(segment: Segment): boolean {
-  return segment.marker < MARKERS.app0 || isAdobe(segment) || hasIdentifier(segment, MARKERS.app2, 'ICC_PROFILE\0');
+  return segment.marker < MARKERS.app0 || isAdobe(segment) || isIccSegment(segment);
+}
+
+export function isIccSegment(segment: Segment): boolean {
+  return hasIdentifier(segment, MARKERS.app2, 'ICC_PROFILE\0');
 }
 
 function isJfif(segment: Segment): boolean {
