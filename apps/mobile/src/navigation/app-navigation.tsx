@@ -5,6 +5,8 @@ import { type ReactElement, useMemo, useState } from 'react';
 import { JobEventHandler } from '@/features/jobs/job-event-handler';
 import { useDirectionReload } from '@/features/settings/use-direction-reload';
 import { useRetentionCleanup } from '@/features/settings/use-retention-cleanup';
+import { IncomingHandler } from '@/features/share/incoming-handler';
+import { WidgetSync } from '@/features/widget/widget-sync';
 import { useServices } from '@/services/services-context';
 import { useTheme } from '@/theme/theme';
 
@@ -41,5 +43,7 @@ const CONTENT = (
   <>
     <RootNavigator />
     <JobEventHandler />
+    <IncomingHandler />
+    <WidgetSync />
   </>
 );

@@ -29,7 +29,7 @@ interface PreviewFrameProps {
 /** The card that shows a whole picture, page or video, never cropped. */
 export function PreviewFrame({
   aspectRatio,
-  maxHeightRatio = 0.3,
+  maxHeightRatio = 0.27,
   startBadge,
   endBadge,
   background,

@@ -1,9 +1,10 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { createThemedStyles } from '@/theme/theme';
+import { createThemedStyles, useTheme } from '@/theme/theme';
 import { SIZES, SPACING } from '@/theme/tokens';
 
 import { ScreenHeader, type ScreenHeaderProps } from './screen-header';
@@ -11,6 +12,7 @@ import { useIsTablet } from './use-is-tablet';
 
 /** Leaves a field's inline error visible between the field and the footer. */
 const FIELD_CLEARANCE = 64;
+const FADE_HEIGHT = SPACING.lg;
 
 interface ScreenProps extends ScreenHeaderProps {
   /** A `<Backdrop>`. */
@@ -24,6 +26,7 @@ interface ScreenProps extends ScreenHeaderProps {
 
 /** The layout of every pushed screen: header, scrolling content and a pinned footer. */
 export function Screen({ backdrop, preview, footer, children, ...headerProps }: ScreenProps): ReactElement {
+  const { colors } = useTheme();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const hasPreviewColumn = useIsTablet() && Boolean(preview);
@@ -47,7 +50,7 @@ export function Screen({ backdrop, preview, footer, children, ...headerProps }: 
             bottomOffset={footerHeight + FIELD_CLEARANCE}
             keyboardShouldPersistTaps="handled"
             showsVerticalScrollIndicator={false}
-            contentContainerStyle={[styles.content, { paddingBottom: footer ? SPACING.md : bottomPadding }]}
+            contentContainerStyle={[styles.content, { paddingBottom: footer ? FADE_HEIGHT : bottomPadding }]}
           >
             {!hasPreviewColumn && preview}
             {children}
@@ -58,6 +61,7 @@ export function Screen({ backdrop, preview, footer, children, ...headerProps }: 
                 onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
                 style={[styles.footer, { paddingBottom: bottomPadding }]}
               >
+                <LinearGradient colors={[`${colors.background}00`, colors.background]} style={styles.footerFade} />
                 {footer}
               </View>
             </KeyboardStickyView>
@@ -75,11 +79,12 @@ const useStyles = createThemedStyles((colors) => ({
   singleColumn: { maxWidth: SIZES.contentWidth },
   controlColumn: { width: '38%', minWidth: 360 + SPACING.lg, maxWidth: 480 },
   content: { flexGrow: 1, gap: SPACING.md, paddingHorizontal: SPACING.lg },
+  footerFade: { position: 'absolute', top: -FADE_HEIGHT, start: 0, end: 0, height: FADE_HEIGHT, pointerEvents: 'none' },
   previewContent: { paddingEnd: 0 },
   footer: {
     gap: SPACING.sm,
     paddingHorizontal: SPACING.lg,
-    paddingTop: SPACING.sm,
+    paddingTop: SPACING.xs,
     backgroundColor: colors.background,
   },
 }));

@@ -30,6 +30,8 @@ interface ButtonProps {
   isDisabled?: boolean;
   isLoading?: boolean;
   accessibilityLabel?: string;
+  /** For a bar that cannot grow with the system font size. */
+  maxFontScale?: number;
   style?: StyleProp<ViewStyle>;
   testID?: string;
 }
@@ -43,6 +45,7 @@ export function Button({
   isDisabled,
   isLoading,
   accessibilityLabel,
+  maxFontScale,
   style,
   ...props
 }: ButtonProps): ReactElement {
@@ -69,6 +72,7 @@ export function Button({
         variant={isLarge ? 'heading' : 'label'}
         weight={isLarge || variant === 'primary' ? '600' : '500'}
         color={textColor}
+        maxFontSizeMultiplier={maxFontScale}
         isCentered
         style={styles.label}
       >

@@ -3,7 +3,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
 import { type AccessibilityProps, StyleSheet, View } from 'react-native';
 
-import { SPACING } from '@/theme/tokens';
+import { type ColorName, SPACING } from '@/theme/tokens';
 
 import { Icon } from './icon';
 import { IconTile } from './icon-tile';
@@ -13,6 +13,7 @@ import { Touchable } from './touchable';
 interface ListRowProps extends AccessibilityProps {
   title: string;
   description?: string;
+  descriptionColor?: ColorName;
   icon?: LucideIcon;
   /** The current value, shown after the title. */
   value?: string;
@@ -26,6 +27,7 @@ interface ListRowProps extends AccessibilityProps {
 export function ListRow({
   title,
   description,
+  descriptionColor = 'textSecondary',
   icon,
   value,
   accessory,
@@ -43,7 +45,7 @@ export function ListRow({
             {title}
           </Text>
           {description && (
-            <Text variant="label" color="textSecondary">
+            <Text variant="label" color={descriptionColor}>
               {description}
             </Text>
           )}

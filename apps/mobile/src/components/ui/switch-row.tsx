@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
 import { createThemedStyles, useTheme } from '@/theme/theme';
-import { DURATIONS_MS, RADII } from '@/theme/tokens';
+import { type ColorName, DURATIONS_MS, RADII } from '@/theme/tokens';
 
 import { ListRow } from './list-row';
 import { useSelectionHandler } from './use-selection-handler';
@@ -13,12 +13,13 @@ const THUMB_TRAVEL = 20;
 interface SwitchRowProps {
   title: string;
   description?: string;
+  descriptionColor?: ColorName;
   value: boolean;
   onChange: (value: boolean) => void;
 }
 
 /** A labelled switch whose whole row is the touch target. */
-export function SwitchRow({ title, description, value, onChange }: SwitchRowProps): ReactElement {
+export function SwitchRow({ title, description, descriptionColor, value, onChange }: SwitchRowProps): ReactElement {
   const styles = useStyles();
   const { isRtl } = useTheme();
   const selectValue = useSelectionHandler(onChange);
@@ -34,6 +35,7 @@ export function SwitchRow({ title, description, value, onChange }: SwitchRowProp
       accessibilityHint={description}
       title={title}
       description={description}
+      descriptionColor={descriptionColor}
       onPress={() => selectValue(!value)}
       accessory={
         <View style={[styles.track, value && styles.checkedTrack]}>

@@ -20,6 +20,7 @@ export function Text({
   weight,
   isCentered,
   isNumeric,
+  maxFontSizeMultiplier = TEXT_VARIANTS[variant].maxFontScale,
   style,
   ...props
 }: TextProps): ReactElement {
@@ -27,7 +28,7 @@ export function Text({
   const textStyle = useTextStyle(variant, weight);
   return (
     <NativeText
-      maxFontSizeMultiplier={TEXT_VARIANTS[variant].maxFontScale}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
       style={[
         textStyle,
         { color: colors[color], writingDirection: isRtl ? 'rtl' : 'ltr' },

@@ -1,11 +1,9 @@
 import { COMPRESS_MODES, compressOptionsSchema } from '@pixmill/contract/options';
-import Info from 'lucide-react-native/icons/info';
 import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Banner } from '@/components/ui/banner';
 import { Card } from '@/components/ui/card';
 import { Divider } from '@/components/ui/divider';
 import { SegmentedControl } from '@/components/ui/segmented-control';
@@ -46,6 +44,7 @@ export function CompressScreen(): ReactElement {
   const isInRange = compressOptionsSchema.safeParse(options).success;
   const fileWithinTarget = isInRange ? findFileWithinTarget(options, files) : undefined;
   const isValid = isInRange && !fileWithinTarget;
+  const suggestsDownscale = isValid && isDownscaleAdvisable(options, files);
 
   async function submitOptions(): Promise<void> {
     rememberOptions('compress', rememberedFormSchema, form);
@@ -96,7 +95,10 @@ export function CompressScreen(): ReactElement {
                 <Divider />
                 <SwitchRow
                   title={t('compress.allowDownscale')}
-                  description={t('compress.allowDownscaleDescription')}
+                  description={
+                    suggestsDownscale ? t('compress.downscaleSuggestion') : t('compress.allowDownscaleDescription')
+                  }
+                  descriptionColor={suggestsDownscale ? 'warning' : undefined}
                   value={form.allowDownscale}
                   onChange={(value) => setValue('allowDownscale', value)}
                 />
@@ -104,14 +106,6 @@ export function CompressScreen(): ReactElement {
             )}
           </Card>
         </>
-      )}
-      {isValid && isDownscaleAdvisable(options, files) && (
-        <Banner
-          icon={Info}
-          title={t('compress.tooSmallTitle')}
-          description={t('compress.tooSmallDescription')}
-          action={{ label: t('compress.allowDownscale'), onPress: () => setValue('allowDownscale', true) }}
-        />
       )}
       {files.length > 0 && <SizeList files={files} options={isInRange ? options : undefined} />}
       <MoreOptions keepLocation={form.keepLocation} onKeepLocationChange={(value) => setValue('keepLocation', value)} />

@@ -9,6 +9,7 @@ import { Backdrop } from '@/components/layout/backdrop';
 import { PageTitle, TabScreen } from '@/components/layout/tab-screen';
 import { useIsTablet } from '@/components/layout/use-is-tablet';
 import { IconButton } from '@/components/ui/icon-button';
+import { UnsavedEditList } from '@/features/editor/unsaved-edit-list';
 import { QuotaChip } from '@/features/quota/quota-chip';
 import { SPACING } from '@/theme/tokens';
 
@@ -49,6 +50,7 @@ export function HomeScreen(): ReactElement {
         </View>
         <PageTitle title={t('common.appName')} />
       </View>
+      <UnsavedEditList />
       <View style={styles.grid}>
         {rows.map((row) => (
           <View key={row[0]} style={styles.row}>

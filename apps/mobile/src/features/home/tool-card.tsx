@@ -29,7 +29,7 @@ export function ToolCard({ toolId }: { toolId: ToolId }): ReactElement {
       style={[styles.card, isTablet && styles.tabletCard]}
     >
       {toolId === 'convert' || toolId === 'compress' ? (
-        <FeaturedArtwork tool={toolId} height={isTablet ? 184 : 106} />
+        <FeaturedArtwork tool={toolId} height={isTablet ? 184 : 114} />
       ) : (
         <IconTile icon={TOOL_CATALOG[toolId].icon} size={isTablet ? 48 : 36} />
       )}

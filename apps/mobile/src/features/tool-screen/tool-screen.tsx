@@ -1,19 +1,17 @@
 import { computeUnitCost, type ServerTool } from '@pixmill/contract/tools';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
 import { Backdrop } from '@/components/layout/backdrop';
 import { Screen } from '@/components/layout/screen';
-import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { InputPreview } from '@/features/picker/input-preview';
 import { InputStrip } from '@/features/picker/input-strip';
 import { PickerNotices } from '@/features/picker/picker-notices';
 import { SourceCard } from '@/features/picker/source-card';
 import type { ToolInputs } from '@/features/picker/use-tool-inputs';
+import { ServerStatusBanner } from '@/features/quota/server-status-banner';
 import { useServerStatus } from '@/features/quota/use-server-status';
 import { useFormatters } from '@/i18n/use-formatters';
 import { useServices } from '@/services/services-context';
@@ -91,8 +89,7 @@ export function ToolScreen({
       }
       footer={
         <>
-          {serverStatus === 'offline' && <Banner icon={WifiOff} title={t('common.noConnection')} />}
-          {serverStatus === 'unreachable' && <Banner icon={CloudOff} title={t('common.serverUnreachable')} />}
+          <ServerStatusBanner />
           {serverStatus === 'online' && footerNotice}
           <Button
             testID="submit"
