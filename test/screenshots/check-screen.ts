@@ -1,7 +1,10 @@
 import path from 'node:path';
 
+import { INPUT_FORMATS, OUTPUT_FORMATS } from '@pixmill/contract/formats';
 import axe from 'axe-core';
 import type { Page } from 'playwright-core';
+
+import englishStrings from '../../apps/mobile/src/i18n/locales/en.json';
 
 export interface Problem {
   rule: string;
@@ -28,13 +31,25 @@ const AXE_RULES = [
   'select-name',
 ];
 
-/** Returns the screen's clipped or overflowing text, small touch targets, low contrast and unlabelled controls. */
+const FILE_EXTENSION_PATTERN = `(${[...INPUT_FORMATS, ...OUTPUT_FORMATS].join('|')})\\b`;
+/** Matches a translation key that is not a file name, or a placeholder that received no value. */
+const UNTRANSLATED_PATTERN = new RegExp(
+  `\\b(${Object.keys(englishStrings).join('|')})\\.(?!${FILE_EXTENSION_PATTERN})[a-zA-Z][\\w.]+|\\{\\{.*?\\}\\}`,
+  'g',
+);
+
+async function findUntranslatedText(page: Page): Promise<Problem[]> {
+  const text = await page.locator('#root').ariaSnapshot();
+  return [...text.matchAll(UNTRANSLATED_PATTERN)].map(([detail]) => ({ rule: 'untranslated-text', detail }));
+}
+
+/** Returns the screen's untranslated, clipped or overflowing text, small touch targets, low contrast and unlabelled controls. */
 export async function checkScreen(page: Page): Promise<Problem[]> {
   if (await page.evaluate(() => window.findLayoutProblems === undefined)) {
     await page.addScriptTag({ content: axe.source });
     await page.addScriptTag({ path: path.join(import.meta.dirname, 'find-layout-problems.js') });
   }
-  return page.evaluate(async (rules) => {
+  const problems = await page.evaluate(async (rules) => {
     const { violations } = await window.axe.run('#root', { runOnly: rules, resultTypes: ['violations'] });
     const accessibilityProblems = violations.flatMap(({ id, nodes }) =>
       nodes.map((node) => {
@@ -45,4 +60,5 @@ export async function checkScreen(page: Page): Promise<Problem[]> {
     );
     return [...(window.findLayoutProblems?.() ?? []), ...accessibilityProblems];
   }, AXE_RULES);
+  return [...problems, ...(await findUntranslatedText(page))];
 }

@@ -7,7 +7,7 @@ import { launchApp } from '../e2e/support/launch-app';
 import type { EnvironmentUrls } from '../e2e/support/start-environment';
 import { checkScreen, type Problem } from './check-screen';
 import type { Samples } from './samples';
-import type { Scenario } from './scenario';
+import type { Scenario, ScenarioContext } from './scenario';
 import { VARIANTS } from './variants';
 import type { Screenshot } from './write-contact-sheets';
 
@@ -54,8 +54,13 @@ export async function runScenario(
     screenshots.push({ name, variant, filePath, problems: [...pageErrors, ...(await findProblems())] });
   }
 
+  const captureScreen: ScenarioContext['captureScreen'] = (name, options) =>
+    saveScreenshot(name, async () =>
+      (await checkScreen(app.page)).filter(({ rule }) => !options?.ignoredRules.includes(rule)),
+    );
+
   try {
-    await scenario.run({ app, samples, captureScreen: (name) => saveScreenshot(name, () => checkScreen(app.page)) });
+    await scenario.run({ app, samples, captureScreen });
   } catch (error) {
     await saveScreenshot(`${scenario.name}-failed`, async () => [{ rule: 'scenario-failed', detail: String(error) }]);
   } finally {

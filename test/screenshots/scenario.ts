@@ -6,7 +6,7 @@ export interface ScenarioContext {
   app: PreviewApp;
   samples: Samples;
   /** Waits until the screen is still, checks it, and writes `<variant>/<name>.png`. */
-  captureScreen(name: string): Promise<void>;
+  captureScreen(name: string, options?: { ignoredRules: string[] }): Promise<void>;
 }
 
 /** One run of a fresh installation. Each file in `scenarios/` exports an array named `scenarios`. */
