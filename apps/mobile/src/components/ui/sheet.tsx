@@ -68,9 +68,12 @@ export function Sheet({
   useEffect(() => {
     if (isOpen === isPresentedRef.current) return;
     isPresentedRef.current = isOpen;
-    Keyboard.dismiss();
-    if (isOpen) modalRef.current?.present();
-    else modalRef.current?.dismiss();
+    if (isOpen) {
+      Keyboard.dismiss();
+      modalRef.current?.present();
+    } else {
+      modalRef.current?.dismiss();
+    }
   }, [isOpen]);
 
   useEffect(() => {

@@ -17,7 +17,7 @@ function getDetail(job: Job, t: TFunction, formatters: Formatters): string {
   if (job.tool === 'ai_edit' || job.tool === 'text_to_image')
     return t('history.prompt', { prompt: isolateText(job.options.prompt) });
   if (job.tool === 'video_gif') return formatters.formatSeconds(job.options.endMs - job.options.startMs);
-  if (isCombinedPdf(job)) return t('result.pageCount', { count });
+  if (isCombinedPdf(job)) return t('history.pageCount', { count });
   if ((job.tool === 'resize' || job.tool === 'editor') && count === 1 && dimensions)
     return formatters.formatDimensions(dimensions);
   return t('common.fileCount', { count });
@@ -25,7 +25,7 @@ function getDetail(job: Job, t: TFunction, formatters: Formatters): string {
 
 function getStatus(job: Job, t: TFunction, formatters: Formatters): JobDescription['status'] {
   if (isJobActive(job)) return { label: t('history.running'), color: 'accent' };
-  if (job.state === 'cancelled') return { label: t('result.cancelledTitle'), color: 'textSecondary' };
+  if (job.state === 'cancelled') return { label: t('history.cancelled'), color: 'textSecondary' };
   if (job.state === 'failed') return { label: t('history.failed'), color: 'danger' };
   if (job.state === 'partial')
     return { label: t('history.failedCount', { count: getFailedItems(job).length }), color: 'danger' };

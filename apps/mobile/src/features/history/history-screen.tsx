@@ -120,8 +120,8 @@ export function HistoryScreen(): ReactElement {
       />
       <ConfirmSheet
         isOpen={jobIdToDelete !== undefined}
-        title={t('result.deleteTitle')}
-        description={t('result.deleteDescription')}
+        title={t('history.deleteTitle')}
+        description={t('history.deleteDescription')}
         confirmLabel={t('common.delete')}
         onConfirm={() => jobIdToDelete && deleteJobs([jobIdToDelete])}
         onClose={() => setJobIdToDelete(undefined)}

@@ -3,7 +3,7 @@ import Check from 'lucide-react-native/icons/check';
 import Search from 'lucide-react-native/icons/search';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextInput, View } from 'react-native';
+import { Keyboard, TextInput, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { Icon } from '@/components/ui/icon';
@@ -37,6 +37,7 @@ function LanguageList({ onClose }: { onClose: () => void }): ReactElement {
       device.playHaptic('selection');
       useSettingsStore.setState({ language });
       activateLanguage(getLanguage(device));
+      Keyboard.dismiss();
       onClose();
     }
     return (
