@@ -28,7 +28,7 @@ export const scenarios: Scenario[] = [
     async run({ app, samples, captureScreen }) {
       const { t } = app;
       await captureScreen('editor-empty');
-      await app.pickFiles(t('picker.photos'), samples.getPhotos(3).slice(2));
+      await app.pickFiles(t('picker.sources.library'), samples.getPhotos(3).slice(2));
       await dragOnPicture(app, createLine([0, 0], [0.1, 0.08]));
       await captureScreen('editor-crop');
       await app.pressControl(t('editor.adjust.toggle'));
@@ -51,6 +51,7 @@ export const scenarios: Scenario[] = [
       await captureScreen('editor-signature-pad');
       await app.pressControl(t('editor.signature.place'));
       await app.page.getByTestId('signature-pad').waitFor({ state: 'detached' });
+      await app.pressControl(t('editor.colors.white'));
       await dragOnPicture(app, createLine([0.5, 0.5], [0.66, 0.83]));
       await captureScreen('editor-sign');
       await dragOnPicture(app, [[0.1, 0.6]]);
@@ -76,11 +77,11 @@ export const scenarios: Scenario[] = [
     launchOptions: LAUNCH_OPTIONS,
     async run({ app, samples, captureScreen }) {
       const { t } = app;
-      await app.pickFiles(t('picker.photos'), [getFixturePath('quadrants.tiff')]);
+      await app.pickFiles(t('picker.sources.library'), [getFixturePath('quadrants.tiff')]);
       await app.waitForText(t('editor.openFailed'));
       await captureScreen('editor-open-failed');
 
-      await app.pickFiles(t('picker.photos'), [samples.graphic]);
+      await app.pickFiles(t('picker.sources.library'), [samples.graphic]);
       await app.pressControl(t('editor.modes.draw'));
       await app.pressControl(t('editor.adjust.toggle'));
       await captureScreen('editor-transparent');

@@ -1,32 +1,22 @@
 import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
-import type { TFunction } from 'i18next';
-import ImageOff from 'lucide-react-native/icons/image-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Screen } from '@/components/layout/screen';
-import { Banner } from '@/components/ui/banner';
 import { PickerNotices } from '@/features/picker/picker-notices';
 import { SourceCard } from '@/features/picker/source-card';
 import { useToolInputs } from '@/features/picker/use-tool-inputs';
 import type { RootScreenProps } from '@/navigation/routes';
-import { StorageFullError } from '@/services/file-service';
 import { createThemedStyles, ThemeProvider } from '@/theme/theme';
 
+import { OpenFailureBanner } from './controls/open-failure-banner';
 import { ProgressOverlay } from './controls/progress-overlay';
 import { EditorWorkspace } from './editor-workspace';
-import { MAX_SOURCE_PIXEL_COUNT, SourceTooLargeError } from './session/session-storage';
 import { useEditSession } from './session/use-edit-session';
 import { EditorContext } from './state/editor-context';
 import { UnsavedEditList } from './unsaved-edit-list';
-
-function getOpenErrorMessage(t: TFunction, error: unknown): string {
-  if (error instanceof StorageFullError) return t('errors.STORAGE_FULL');
-  if (error instanceof SourceTooLargeError) return t('editor.tooLarge', { limit: MAX_SOURCE_PIXEL_COUNT / 1_000_000 });
-  return t('editor.openFailed');
-}
 
 function EditorContent({ sessionId }: { sessionId: string | undefined }): ReactElement {
   const { t } = useTranslation();
@@ -50,9 +40,7 @@ function EditorContent({ sessionId }: { sessionId: string | undefined }): ReactE
     default:
       return (
         <Screen title={t('tools.editor.name')} subtitle={t('tools.editor.summary')}>
-          {session.status === 'failed' && (
-            <Banner icon={ImageOff} tone="danger" title={getOpenErrorMessage(t, session.error)} />
-          )}
+          {session.status === 'failed' && <OpenFailureBanner error={session.error} inputs={inputs.files} />}
           <UnsavedEditList />
           <SourceCard inputs={inputs} />
           <PickerNotices inputs={inputs} />

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { Sheet } from '@/components/ui/sheet';
-import { Banner } from '@/components/ui/banner';
 import { createThemedStyles } from '@/theme/theme';
 import { SPACING } from '@/theme/tokens';
 

@@ -47,6 +47,7 @@ function TextBlock({ mark, matrix, orientation, onMeasureText }: LayerProps & { 
   const rotate = `${90 * getDisplayedTurns(orientation, mark.quarterTurns)}deg`;
   return (
     <View
+      aria-hidden
       style={[
         styles.textBox,
         getRectStyle(createCenteredRect(transformPoint(matrix, mark.center), box)),

@@ -15,8 +15,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
-import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
+import { Text } from '@/components/ui/text';
 import { useFormatters } from '@/i18n/use-formatters';
 import { useTheme } from '@/theme/theme';
 import { SPACING } from '@/theme/tokens';
@@ -29,6 +29,7 @@ import { useEditorState, useEditorStore } from '../state/editor-context';
 import { getSelectedMark } from '../state/editor-store';
 import { selectNextMark } from '../state/mark-actions';
 import { OptionRows } from './option-rows';
+import { TOOLBAR_FONT_SCALE, ToolbarButton } from './toolbar-button';
 
 const MOVE_BUTTONS = [
   { name: 'left', icon: ArrowLeft, direction: { x: -1, y: 0 } },
@@ -119,23 +120,27 @@ export function AdjustOptions(): ReactElement {
           />
         ))}
       {target === 'pen' && (
-        <IconButton
-          icon={PenLine}
-          label={t('editor.adjust.penDown')}
-          variant={isPenDown ? 'selected' : 'surface'}
-          isChecked={isPenDown}
-          onPress={() => store.setState({ isPenDown: !isPenDown })}
-        />
+        <>
+          <Text
+            aria-hidden
+            variant="label"
+            color="textSecondary"
+            maxFontSizeMultiplier={TOOLBAR_FONT_SCALE}
+            style={styles.penLabel}
+          >
+            {t('editor.adjust.penDown')}
+          </Text>
+          <IconButton
+            icon={PenLine}
+            label={t('editor.adjust.penDown')}
+            variant={isPenDown ? 'selected' : 'surface'}
+            isChecked={isPenDown}
+            onPress={() => store.setState({ isPenDown: !isPenDown })}
+          />
+        </>
       )}
       {(target === 'mark' || target === 'view') && (
-        <Button
-          label={t('editor.adjust.selectNext')}
-          variant="surface"
-          size="small"
-          isDisabled={!hasPlacedMarks}
-          onPress={handleSelectNext}
-          style={styles.selectNext}
-        />
+        <ToolbarButton label={t('editor.adjust.selectNext')} isDisabled={!hasPlacedMarks} onPress={handleSelectNext} />
       )}
     </OptionRows>
   );
@@ -143,6 +148,6 @@ export function AdjustOptions(): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', justifyContent: 'center', gap: SPACING.sm, paddingHorizontal: SPACING.sm },
+  penLabel: { flexShrink: 1 },
   reversedRow: { flexDirection: 'row-reverse' },
-  selectNext: { flexShrink: 1 },
 });

@@ -1,10 +1,9 @@
-import FlipIcon from 'lucide-react-native/icons/triangles-centerline-dashed-vertical';
 import RotateCwSquare from 'lucide-react-native/icons/rotate-cw-square';
+import FlipIcon from 'lucide-react-native/icons/triangles-centerline-dashed-vertical';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
-import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
@@ -18,6 +17,7 @@ import { setCropRatio } from '../state/crop-actions';
 import { useEditorState, useEditorStore } from '../state/editor-context';
 import { commitOperation } from '../state/editor-store';
 import { OptionRows } from './option-rows';
+import { TOOLBAR_FONT_SCALE, ToolbarButton } from './toolbar-button';
 
 function RatioChips(): ReactElement {
   const { t } = useTranslation();
@@ -44,7 +44,13 @@ function RatioChips(): ReactElement {
             style={styles.target}
           >
             <View style={[styles.chip, isSelected && styles.selectedChip]}>
-              <Text variant="label" weight="500" color={isSelected ? 'surface' : 'textSecondary'} isCentered>
+              <Text
+                variant="label"
+                weight="500"
+                color={isSelected ? 'surface' : 'textSecondary'}
+                isCentered
+                maxFontSizeMultiplier={TOOLBAR_FONT_SCALE}
+              >
                 {ratio === 'free' || ratio === 'original' ? t(`editor.crop.${ratio}`) : ratio}
               </Text>
             </View>
@@ -72,13 +78,10 @@ export function CropOptions(): ReactElement {
         label={t('editor.crop.flip')}
         onPress={() => commitOperation(store, { type: 'flip' })}
       />
-      <Button
+      <ToolbarButton
         label={t('editor.crop.reset')}
-        variant="surface"
-        size="small"
         isDisabled={isOriginal}
         onPress={() => commitOperation(store, { type: 'resetFrame' })}
-        style={styles.reset}
       />
     </OptionRows>
   );
@@ -89,5 +92,4 @@ const useStyles = createThemedStyles((colors) => ({
   target: { minWidth: SIZES.touchTarget, minHeight: SIZES.touchTarget, justifyContent: 'center' },
   chip: { paddingHorizontal: SPACING.md - 1, paddingVertical: SPACING.sm - 2, borderRadius: RADII.capsule },
   selectedChip: { backgroundColor: colors.text },
-  reset: { flexShrink: 1 },
 }));

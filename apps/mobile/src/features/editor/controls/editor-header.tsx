@@ -18,14 +18,13 @@ import { canRedo, canUndo, redoOperation, undoOperation } from '../model/edit-se
 import { getOrientedCrop } from '../model/operations';
 import { useEditorState, useEditorStore } from '../state/editor-context';
 import { updateSession } from '../state/editor-store';
-
-const MAX_FONT_SCALE = 1.3;
+import { TOOLBAR_FONT_SCALE } from './toolbar-button';
 
 /** The size of the export, which follows a crop handle while it is dragged. */
 function StatusLine(): ReactElement {
   const { t } = useTranslation();
   const { formatDimensions } = useFormatters();
-  const dimensions = useEditorState(({ composition }) => formatDimensions(getOrientedCrop(composition)));
+  const dimensions = formatDimensions(getOrientedCrop(useEditorState(({ composition }) => composition)));
   return (
     <View style={styles.status}>
       <Icon icon={ShieldCheck} size={14} color="textSecondary" />
@@ -34,7 +33,7 @@ function StatusLine(): ReactElement {
         color="textSecondary"
         isNumeric
         isCentered
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        maxFontSizeMultiplier={TOOLBAR_FONT_SCALE}
         style={styles.statusText}
       >
         {t('editor.status', { dimensions: dimensions.replaceAll(' ', '\u00A0') })}
@@ -69,7 +68,7 @@ export function EditorHeader({ onExport }: { onExport: () => void }): ReactEleme
             onPress={() => updateSession(store, redoOperation)}
           />
         </View>
-        <Button label={t('editor.export')} size="small" onPress={onExport} />
+        <Button label={t('editor.export')} size="small" maxFontScale={TOOLBAR_FONT_SCALE} onPress={onExport} />
       </View>
       <StatusLine />
     </View>

@@ -19,7 +19,7 @@ export function SavedSignatureButton({ signature, onPress }: SavedSignatureButto
   const { t } = useTranslation();
   const { strokes, strokeWidth, width, height } = signature;
   // At this size the line needs more weight, and the view box needs room for it.
-  const margin = strokeWidth;
+  const margin = strokeWidth / 2;
   return (
     <Touchable aria-label={t('editor.signature.useSaved')} onPress={onPress} style={styles.button}>
       <Svg width="100%" height="100%" viewBox={`${-margin} ${-margin} ${width + 2 * margin} ${height + 2 * margin}`}>

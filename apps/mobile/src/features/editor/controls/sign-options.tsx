@@ -5,7 +5,6 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button } from '@/components/ui/button';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { IconButton } from '@/components/ui/icon-button';
 import { createThemedStyles } from '@/theme/theme';
@@ -18,6 +17,7 @@ import { deleteSelectedMark, placeSignature } from '../state/mark-actions';
 import { MarkColorSwatches } from './color-swatches';
 import { OptionRows } from './option-rows';
 import { SavedSignatureButton } from './saved-signature-button';
+import { ToolbarButton } from './toolbar-button';
 
 export function SignOptions({ onOpenPad }: { onOpenPad: () => void }): ReactElement {
   const { t } = useTranslation();
@@ -45,14 +45,7 @@ export function SignOptions({ onOpenPad }: { onOpenPad: () => void }): ReactElem
           <IconButton icon={Plus} label={t('editor.signature.add')} onPress={onOpenPad} />
         </>
       ) : (
-        <Button
-          label={t('editor.signature.add')}
-          icon={Plus}
-          variant="surface"
-          size="small"
-          onPress={onOpenPad}
-          style={styles.add}
-        />
+        <ToolbarButton label={t('editor.signature.add')} icon={Plus} onPress={onOpenPad} />
       )}
       {hasSelection && <IconButton icon={Trash} label={t('common.delete')} onPress={() => deleteSelectedMark(store)} />}
       <ConfirmSheet
@@ -69,5 +62,4 @@ export function SignOptions({ onOpenPad }: { onOpenPad: () => void }): ReactElem
 
 const useStyles = createThemedStyles((colors) => ({
   saved: { flexDirection: 'row', alignItems: 'center', borderRadius: RADII.capsule, backgroundColor: colors.surface },
-  add: { flexShrink: 1 },
 }));

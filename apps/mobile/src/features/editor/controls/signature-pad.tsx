@@ -15,7 +15,7 @@ import { MIN_SAMPLE_DISTANCE } from '../model/stroke-path';
 import type { GestureHandlers } from '../state/touch-tracker';
 
 /** In the pad's points. */
-export const SIGNATURE_STROKE_WIDTH = 3.5;
+export const SIGNATURE_STROKE_WIDTH = 4.5;
 
 interface SignaturePadProps {
   strokes: Point[][];

@@ -1,6 +1,6 @@
 import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, StyleSheet, TextInput, View } from 'react-native';
+import { BackHandler, StyleSheet, TextInput, useWindowDimensions, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -30,6 +30,8 @@ export function TextComposer(): ReactElement {
   const [text, setText] = useState(editedMark?.text ?? '');
   const [color, setColor] = useState(editedMark?.color ?? defaultColor);
   const fieldColors = DARK_INKS.includes(color) ? COLORS.light : COLORS.dark;
+  // Seven swatches of 44 points leave no gutter on the narrowest phones.
+  const gutter = useWindowDimensions().width < 360 ? 0 : SPACING.lg;
   const title = editedMark ? t('editor.text.edit') : t('editor.text.add');
 
   function submitText(): void {
@@ -57,21 +59,23 @@ export function TextComposer(): ReactElement {
             </Text>
             <Button label={t('common.done')} size="small" onPress={submitText} />
           </View>
-          <TextInput
-            aria-label={t('editor.modes.text')}
-            autoFocus
-            multiline
-            keyboardAppearance="dark"
-            maxLength={MAX_TEXT_LENGTH}
-            maxFontSizeMultiplier={TEXT_VARIANTS.value.maxFontScale}
-            placeholder={t('editor.text.placeholder')}
-            placeholderTextColor={fieldColors.textSecondary}
-            selectionColor={fieldColors.accent}
-            value={text}
-            onChangeText={setText}
-            style={[styles.field, { color, backgroundColor: fieldColors.surface }]}
-          />
-          <ColorSwatches value={color} onChange={setColor} />
+          <View style={[styles.card, { marginHorizontal: gutter }]}>
+            <TextInput
+              aria-label={t('editor.modes.text')}
+              autoFocus
+              multiline
+              keyboardAppearance="dark"
+              maxLength={MAX_TEXT_LENGTH}
+              maxFontSizeMultiplier={TEXT_VARIANTS.value.maxFontScale}
+              placeholder={t('editor.text.placeholder')}
+              placeholderTextColor={fieldColors.textSecondary}
+              selectionColor={fieldColors.accent}
+              value={text}
+              onChangeText={setText}
+              style={[styles.field, { color, backgroundColor: fieldColors.fill }]}
+            />
+            <ColorSwatches value={color} onChange={setColor} />
+          </View>
         </View>
       </KeyboardAvoidingView>
     </View>
@@ -84,17 +88,25 @@ const useStyles = createThemedStyles((colors) => ({
   content: { flex: 1, gap: SPACING.md, width: '100%', maxWidth: SIZES.sheetWidth },
   header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingHorizontal: SPACING.lg },
   title: { flex: 1 },
+  card: {
+    flex: 1,
+    maxHeight: 280,
+    gap: SPACING.sm,
+    paddingVertical: SPACING.sm,
+    borderRadius: RADII.card,
+    backgroundColor: colors.surface,
+  },
   field: {
     flex: 1,
-    maxHeight: 240,
-    marginHorizontal: SPACING.lg,
+    marginHorizontal: SPACING.sm,
     padding: SPACING.lg,
-    borderRadius: RADII.card,
+    borderRadius: RADII.field,
     fontSize: TEXT_VARIANTS.value.fontSize,
     lineHeight: TEXT_VARIANTS.value.fontSize * TEXT_LINE_HEIGHT,
     fontWeight: '600',
     textAlign: 'center',
     textAlignVertical: 'top',
+    outlineStyle: 'solid',
     outlineWidth: 0,
   },
 }));

@@ -5,9 +5,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
-import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
 
 import { useEditorState, useEditorStore } from '../state/editor-context';
@@ -15,6 +13,7 @@ import { getSelectedMark } from '../state/editor-store';
 import { deleteSelectedMark, SCALE_STEP, scaleSelectedMark, startNewText } from '../state/mark-actions';
 import { MarkColorSwatches } from './color-swatches';
 import { OptionRows } from './option-rows';
+import { ToolbarButton } from './toolbar-button';
 
 export function TextOptions(): ReactElement {
   const { t } = useTranslation();
@@ -23,14 +22,7 @@ export function TextOptions(): ReactElement {
   return (
     <OptionRows choices={<MarkColorSwatches mode="text" />}>
       {markId === undefined ? (
-        <Button
-          label={t('editor.text.add')}
-          icon={Plus}
-          variant="surface"
-          size="small"
-          onPress={() => startNewText(store)}
-          style={styles.add}
-        />
+        <ToolbarButton label={t('editor.text.add')} icon={Plus} onPress={() => startNewText(store)} />
       ) : (
         <>
           <IconButton icon={Plus} label={t('editor.text.add')} onPress={() => startNewText(store)} />
@@ -55,5 +47,3 @@ export function TextOptions(): ReactElement {
     </OptionRows>
   );
 }
-
-const styles = StyleSheet.create({ add: { flexShrink: 1 } });

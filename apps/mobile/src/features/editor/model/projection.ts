@@ -5,6 +5,10 @@ import { type Composition, getOrientedCrop } from './operations';
 import { createOrientationMatrix, rotateDimensions } from './orientation';
 import { createViewportMatrix, type Viewport, type ViewportLayout } from './viewport';
 
+const PICTURE_PADDING = 16;
+/** Keeps the crop handles out of the edge zone of Android's back gesture. */
+const CROP_PADDING = 28;
+
 /** The transforms between source px, oriented px and canvas points. */
 export interface Projection extends ViewportLayout {
   orientedToCanvas: Matrix;
@@ -25,10 +29,11 @@ export function createProjection(
   isCropping: boolean,
 ): Projection {
   const frame = isCropping ? createRect(getOrientedDimensions(composition)) : getOrientedCrop(composition);
-  const orientedToCanvas = createViewportMatrix(viewport, { frame, canvas });
+  const layout = { frame, canvas, padding: isCropping ? CROP_PADDING : PICTURE_PADDING };
+  const orientedToCanvas = createViewportMatrix(viewport, layout);
   const sourceToCanvas = chainMatrices(
     createOrientationMatrix(composition.source, composition.orientation),
     orientedToCanvas,
   );
-  return { frame, canvas, orientedToCanvas, sourceToCanvas, canvasToSource: invertMatrix(sourceToCanvas) };
+  return { ...layout, orientedToCanvas, sourceToCanvas, canvasToSource: invertMatrix(sourceToCanvas) };
 }

@@ -16,8 +16,6 @@ import {
 } from './geometry';
 
 const MAX_ZOOM = 6;
-/** The space in points around the fitted picture, which leaves room for the crop handles. */
-const CANVAS_PADDING = 16;
 
 export interface Viewport {
   /** 1 fits the whole frame in the canvas. */
@@ -31,6 +29,8 @@ export interface ViewportLayout {
   frame: Rect;
   /** In points. */
   canvas: Dimensions;
+  /** The space in points around the fitted frame. */
+  padding: number;
 }
 
 /** One step of a pinch: the content at `from` moves to `to`, in canvas points, and is scaled by `factor`. */
@@ -42,20 +42,22 @@ export interface PinchStep {
 
 export const FITTED_VIEWPORT: Viewport = { zoom: 1, offset: { x: 0, y: 0 } };
 
-function getPaddedLength(canvasLength: number): number {
-  return Math.max(1, canvasLength - 2 * CANVAS_PADDING);
+function getPaddedCanvas({ canvas, padding }: ViewportLayout): Dimensions {
+  return { width: Math.max(1, canvas.width - 2 * padding), height: Math.max(1, canvas.height - 2 * padding) };
 }
 
 /** Returns the points per px at zoom 1. */
-function computeFitScale({ frame, canvas }: ViewportLayout): number {
-  return Math.min(getPaddedLength(canvas.width) / frame.width, getPaddedLength(canvas.height) / frame.height);
+function computeFitScale(layout: ViewportLayout): number {
+  const { width, height } = getPaddedCanvas(layout);
+  return Math.min(width / layout.frame.width, height / layout.frame.height);
 }
 
 /** Limits the offset so that a zoomed frame covers the canvas and a smaller one stays centered. */
 function clampViewport({ zoom, offset }: Viewport, layout: ViewportLayout): Viewport {
   const scale = computeFitScale(layout) * zoom;
-  const maxX = Math.max(0, (layout.frame.width * scale - getPaddedLength(layout.canvas.width)) / 2);
-  const maxY = Math.max(0, (layout.frame.height * scale - getPaddedLength(layout.canvas.height)) / 2);
+  const { width, height } = getPaddedCanvas(layout);
+  const maxX = Math.max(0, (layout.frame.width * scale - width) / 2);
+  const maxY = Math.max(0, (layout.frame.height * scale - height) / 2);
   return { zoom, offset: { x: clampValue(offset.x, -maxX, maxX), y: clampValue(offset.y, -maxY, maxY) } };
 }
 

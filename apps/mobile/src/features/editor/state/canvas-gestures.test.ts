@@ -7,20 +7,28 @@ import type { Operation } from '../model/operations';
 import { moveTarget, scaleTarget } from './adjust-actions';
 import { createCanvasGestures } from './canvas-gestures';
 import { setCropRatio } from './crop-actions';
-import { createEditorStore, type EditorMode, type EditorStore, getSelectedMark, updateSession } from './editor-store';
+import {
+  createEditorStore,
+  type EditorMode,
+  type EditorStore,
+  getProjection,
+  getSelectedMark,
+  updateSession,
+} from './editor-store';
 import { finishText, placeSignature, startNewText } from './mark-actions';
 import { createTouchTracker, type Touch } from './touch-tracker';
 
 type Position = [x: number, y: number];
 
-/** The picture starts at 16, 16 on the canvas, and one point is 10 source px. */
+/** The picture is 400 points wide inside the padding of `mode`, so one point is 10 source px. */
 function createEditor(mode: EditorMode, operations: Operation[] = []): EditorStore {
   let idCount = 0;
   const store = createEditorStore(
     createTestSession({ width: 4000, height: 4000 }, operations),
     () => `mark-${++idCount}`,
   );
-  store.setState({ mode, canvas: { width: 432, height: 432 } });
+  const side = mode === 'crop' ? 456 : 432;
+  store.setState({ mode, canvas: { width: side, height: side } });
   return store;
 }
 
@@ -42,27 +50,28 @@ function createSignedEditor(): EditorStore {
   return store;
 }
 
-function createTouch([x, y]: Position, id = 0): Touch {
-  return { id, x: x + 16, y: y + 16 };
+function createTouch(store: EditorStore, [x, y]: Position, id = 0): Touch {
+  const { padding } = getProjection(store.getState());
+  return { id, x: x + padding, y: y + padding };
 }
 
 /** Positions are in points from the top left of the fitted picture. */
 function dragFinger(store: EditorStore, start: Position, ...positions: Position[]): void {
   const tracker = createTouchTracker(createCanvasGestures(store));
-  tracker.addTouches([createTouch(start)]);
-  for (const position of positions) tracker.moveTouches([createTouch(position)]);
-  tracker.removeTouches([createTouch(positions.at(-1) ?? start)]);
+  tracker.addTouches([createTouch(store, start)]);
+  for (const position of positions) tracker.moveTouches([createTouch(store, position)]);
+  tracker.removeTouches([createTouch(store, positions.at(-1) ?? start)]);
 }
 
 /** Doubles the distance of two fingers around the center, lifts one and moves the other. */
 function pinchCenter(store: EditorStore): void {
   const tracker = createTouchTracker(createCanvasGestures(store));
-  tracker.addTouches([createTouch([180, 200])]);
-  tracker.addTouches([createTouch([220, 200], 1)]);
-  tracker.moveTouches([createTouch([160, 200]), createTouch([240, 200], 1)]);
-  tracker.removeTouches([createTouch([240, 200], 1)]);
-  tracker.moveTouches([createTouch([100, 100])]);
-  tracker.removeTouches([createTouch([100, 100])]);
+  tracker.addTouches([createTouch(store, [180, 200])]);
+  tracker.addTouches([createTouch(store, [220, 200], 1)]);
+  tracker.moveTouches([createTouch(store, [160, 200]), createTouch(store, [240, 200], 1)]);
+  tracker.removeTouches([createTouch(store, [240, 200], 1)]);
+  tracker.moveTouches([createTouch(store, [100, 100])]);
+  tracker.removeTouches([createTouch(store, [100, 100])]);
 }
 
 describe('crop', () => {
@@ -96,8 +105,8 @@ describe('crop', () => {
   it('restores the crop when the system cancels the touch', () => {
     const store = createEditor('crop');
     const tracker = createTouchTracker(createCanvasGestures(store));
-    tracker.addTouches([createTouch([0, 0])]);
-    tracker.moveTouches([createTouch([100, 100])]);
+    tracker.addTouches([createTouch(store, [0, 0])]);
+    tracker.moveTouches([createTouch(store, [100, 100])]);
 
     tracker.cancelTouches();
 
