@@ -25,7 +25,7 @@ export async function editImage(
   const dimensions = limitLongSide(source, Math.max(modelDimensions.width, modelDimensions.height));
   // JPG's capabilities give one opaque 8-bit frame; the protocol would read transparency as a mask.
   const pipeline = createPipeline(source, { format: 'jpg', size: modelDimensions, convertToSrgb: true });
-  const { data: sourcePng } = await renderPipeline(pipeline.png({ compressionLevel: 1 }), signal);
+  const { data: sourcePng } = await renderPipeline(pipeline.toColourspace('srgb').png({ compressionLevel: 1 }), signal);
   const modelImage = await client.requestImage({ prompt, dimensions: modelDimensions, sourcePng, signal });
   return writeModelImage(modelImage, { dimensions, stretchedDimensions: modelDimensions }, outputPath);
 }

@@ -7,7 +7,7 @@ import { TaskError } from '../imaging/task-error';
 const MAX_RESPONSE_BYTES = 48 * BYTES_PER_MB;
 const REFUSAL_PATTERN = /moderation_blocked|content_policy_violation|blocked by .{0,100}guardrail/i;
 
-function limitResponseSize(response: Response): Response {
+function limitResponseSize(response: Response, signal: AbortSignal | undefined): Response {
   let receivedBytes = 0;
   const sizeLimit = new TransformStream<Uint8Array, Uint8Array>({
     transform(chunk, controller): void {
@@ -16,11 +16,12 @@ function limitResponseSize(response: Response): Response {
       else controller.error(new TaskError('AI_UNAVAILABLE', `the response exceeds ${MAX_RESPONSE_BYTES} bytes`));
     },
   });
-  return new Response(response.body?.pipeThrough(sizeLimit), response);
+  // Node's fetch holds its signal weakly: after a garbage collection, an abort no longer reaches a stalled body.
+  return new Response(response.body?.pipeThrough(sizeLimit, { signal }), response);
 }
 
-async function fetchModelResponse(...parameters: Parameters<typeof fetch>): Promise<Response> {
-  const response = limitResponseSize(await fetch(...parameters));
+async function fetchModelResponse(input: string | URL | Request, init?: RequestInit): Promise<Response> {
+  const response = limitResponseSize(await fetch(input, init), init?.signal ?? undefined);
   if (response.ok) return response;
   // The SDK discards a JSON error body that has no `error` key, such as FastAPI's `detail`.
   return Response.json({ error: { message: await response.text() } }, { status: response.status });
