@@ -3,6 +3,13 @@ import { AuthRequest, makeRedirectUri, Prompt } from 'expo-auth-session';
 
 import type { AuthSessionService } from '@/services/auth-session-service';
 
+const BROWSER_OPTIONS = {
+  // The page uses no cookie, and an ephemeral session skips the iOS alert about sharing them.
+  preferEphemeralSession: true,
+  // Otherwise Android closes the browser when the user leaves it to read the email.
+  showInRecents: true,
+};
+
 export const authSessionService: AuthSessionService = {
   async authorize({ authorizationEndpoint, extraParams }) {
     // Expo Go has no custom scheme, so there `path` gives an exp:// address.
@@ -14,8 +21,7 @@ export const authSessionService: AuthSessionService = {
       redirectUri,
       extraParams,
     });
-    // The page uses no cookie, and an ephemeral session skips the iOS alert about sharing them.
-    const result = await request.promptAsync({ authorizationEndpoint }, { preferEphemeralSession: true });
+    const result = await request.promptAsync({ authorizationEndpoint }, BROWSER_OPTIONS);
     if (result.type === 'error') throw result.error ?? new Error('The authorization response has no error details');
     if (result.type !== 'success') return undefined;
     const { code } = result.params;

@@ -13,7 +13,7 @@ it('shows the anonymous usage and the local time of the reset', async () => {
   await renderAccountTab(({ standIn }) => (standIn.tasks.initialUsedUnits = 10));
 
   expect(await screen.findByText('20 of 30')).toBeOnTheScreen();
-  expect(screen.getByText(/^Your allowance resets at \d+:\d\d\s[AP]M, in (\d+\sh\s)?\d+\smin\.$/)).toBeOnTheScreen();
+  expect(screen.getByText(/^Units reset at \d+:\d\d\s[AP]M, in (\d+\sh\s)?\d+\smin\.$/)).toBeOnTheScreen();
 });
 
 it('says that nothing changed when the user closes the sign-in sheet', async () => {

@@ -15,7 +15,7 @@ import { SPACING } from '@/theme/tokens';
 
 import { AccountMenu } from './account-menu';
 import { forgetAccount, useAccountStore } from './account-store';
-import { getOutcomeTone } from './outcome';
+import { getOutcomeTone, type Outcome } from './outcome';
 import { OutcomeBanner } from './outcome-banner';
 import { ProfileCard } from './profile-card';
 import { SignInCard } from './sign-in-card';
@@ -23,10 +23,13 @@ import { SubscriptionCard } from './subscription-card';
 import { UsageCard } from './usage-card';
 import { useAccount } from './use-account';
 import { useAccountActions } from './use-account-actions';
+import { useQuotaReset } from './use-quota-reset';
 
 /** The narrowest window with room for two columns beside the sidebar. */
 const TWO_COLUMN_WINDOW_WIDTH = 1000;
 const TWO_COLUMN_CONTENT_WIDTH = 960;
+/** The outcomes that the sign-in card shows; all others are toasts. */
+const SIGN_IN_CARD_OUTCOMES: Outcome[] = ['signInCancelled', 'signInFailed'];
 
 /** The Account tab, which is the Sign-in screen while anonymous. */
 export function AccountScreen(): ReactElement {
@@ -34,16 +37,14 @@ export function AccountScreen(): ReactElement {
   const { identity } = useApi();
   const { isLoaded } = useIdentity();
   const { quota, isStale } = useQuota();
+  const reset = useQuotaReset(quota);
   const { isSignedIn, account, hasFailed } = useAccount();
   // Signing out forgets the account, so one that remains without a token means that the server refused the token.
   const hasSessionEnded = useAccountStore((state) => state.account !== undefined) && !isSignedIn;
   const hasTwoColumns = useWindowDimensions().width >= TWO_COLUMN_WINDOW_WIDTH;
   const actions = useAccountActions((outcome) => {
-    const isSuccess = getOutcomeTone(outcome) === 'success';
-    // The sign-in card shows its own failures.
-    if (isSuccess || identity.store.getState().accessToken) {
-      showToast(t(`account.outcomes.${outcome}`), isSuccess ? 'success' : 'error');
-    }
+    if (SIGN_IN_CARD_OUTCOMES.includes(outcome)) return;
+    showToast(t(`account.outcomes.${outcome}`), getOutcomeTone(outcome) === 'success' ? 'success' : 'error');
   });
 
   const { clearOutcome } = actions;
@@ -60,10 +61,12 @@ export function AccountScreen(): ReactElement {
   const signInNotice = (
     <>
       {hasSessionEnded && <Banner icon={LogOut} title={t('account.sessionEnded')} />}
-      {actions.outcome && actions.outcome !== 'failed' && <OutcomeBanner outcome={actions.outcome} />}
+      {actions.outcome && SIGN_IN_CARD_OUTCOMES.includes(actions.outcome) && (
+        <OutcomeBanner outcome={actions.outcome} />
+      )}
     </>
   );
-  const usageCard = <UsageCard quota={quota} />;
+  const usageCard = <UsageCard quota={quota} resetText={reset?.text} />;
   const columnStyle = [styles.column, hasTwoColumns && styles.sideBySideColumn];
   return (
     <TabScreen backdrop={<Backdrop />} maxWidth={hasTwoColumns ? TWO_COLUMN_CONTENT_WIDTH : undefined}>

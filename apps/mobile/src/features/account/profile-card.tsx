@@ -43,7 +43,8 @@ export function ProfileCard({ account, isLoading }: ProfileCardProps): ReactElem
         </Text>
       </View>
       <View style={styles.texts}>
-        <Text variant="heading">{isolateText(email)}</Text>
+        {/* The zero-width space lets a long address wrap before its domain. */}
+        <Text variant="heading">{isolateText(email.replace('@', '\u200B@'))}</Text>
         <Text variant="label" color="textSecondary">
           {t(subscriptionActive ? 'account.proPlan' : 'account.freePlan')}
         </Text>

@@ -24,7 +24,7 @@ export function SignInCard({ actions, isOnline, notice }: SignInCardProps): Reac
   return (
     <Card style={styles.card}>
       <View style={styles.introduction}>
-        <PhotoStackArtwork kind="images" height={104} />
+        <PhotoStackArtwork kind="images" height={96} />
         <Text role="heading" variant="title" isCentered style={styles.title}>
           {t('account.signInTitle', { limit: DAILY_LIMITS.signed_in })}
         </Text>

@@ -12,14 +12,11 @@ import { Text } from '@/components/ui/text';
 import { useFormatters } from '@/i18n/use-formatters';
 import { SPACING } from '@/theme/tokens';
 
-import { useResetText } from './use-reset-text';
-
 const UNKNOWN_VALUE = '–';
 
-export function UsageCard({ quota }: { quota: Quota | undefined }): ReactElement {
+export function UsageCard({ quota, resetText }: { quota: Quota | undefined; resetText?: string }): ReactElement {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
-  const resetText = useResetText(quota);
   const remainingUnits = quota ? computeRemainingUnits(quota) : 0;
   return (
     <Card>

@@ -1,6 +1,7 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
+import { fetchQuota } from '@/features/quota/quota-store';
 import { useApi } from '@/services/api-context';
 import { useServices } from '@/services/services-context';
 import { useTheme } from '@/theme/theme';
@@ -50,12 +51,17 @@ export function useAccountActions(onOutcome: (outcome: Outcome) => void): Accoun
     return action.type === 'restore' ? restorePurchases(api, billing) : 'signedIn';
   }
 
+  async function refreshServerState(): Promise<void> {
+    await refreshAccount(api, billing, queryClient);
+    await fetchQuota(api);
+  }
+
   const mutation = useMutation({
     mutationKey: MUTATION_KEY,
     async mutationFn(action: AccountAction) {
       const outcome = await performAction(action).catch(() => 'failed' as const);
       // The outcome stands if this fails; the focused screen repeats the request.
-      if (isSignedIn() && outcome !== 'failed') await refreshAccount(api, billing, queryClient).catch(() => undefined);
+      if (isSignedIn() && outcome !== 'failed') await refreshServerState().catch(() => undefined);
       return outcome;
     },
     onSuccess(outcome) {

@@ -2,7 +2,7 @@ import type { Quota } from '@pixmill/contract/quota';
 import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import Clock from 'lucide-react-native/icons/clock';
+import Zap from 'lucide-react-native/icons/zap';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -11,7 +11,7 @@ import { Card } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/list-row';
 import { OutcomeBanner } from '@/features/account/outcome-banner';
 import type { AccountActions } from '@/features/account/use-account-actions';
-import { useResetText } from '@/features/account/use-reset-text';
+import type { QuotaReset } from '@/features/account/use-quota-reset';
 import { ServerStatusBanner } from '@/features/quota/server-status-banner';
 import { useServerStatus } from '@/features/quota/use-server-status';
 import { useServices } from '@/services/services-context';
@@ -20,10 +20,12 @@ import { BenefitList } from './benefit-list';
 import { OfferFooter } from './offer-footer';
 import { PaywallLayout } from './paywall-layout';
 import { PlanPicker, PlanPickerSkeleton } from './plan-picker';
+import { ResetCard } from './reset-card';
 import { TierCard } from './tier-card';
 
 interface OfferProps {
   quota: Quota | undefined;
+  reset: QuotaReset | undefined;
   /** Why the user cannot continue; undefined if nothing is blocked. */
   reason: string | undefined;
   isSignedIn: boolean;
@@ -31,12 +33,11 @@ interface OfferProps {
 }
 
 /** The Paywall of a user without a subscription. */
-export function Offer({ quota, reason, isSignedIn, actions }: OfferProps): ReactElement {
+export function Offer({ quota, reset, reason, isSignedIn, actions }: OfferProps): ReactElement {
   const { t } = useTranslation();
   const { billing } = useServices();
   const isFocused = useIsFocused();
   const isOnline = useServerStatus() === 'online';
-  const resetText = useResetText(quota);
   const [selectedPlanId, setSelectedPlanId] = useState<string>();
   const plansQuery = useQuery({ queryKey: ['plans'], queryFn: () => billing.getPlans(), enabled: isFocused });
   const plans = plansQuery.data;
@@ -47,7 +48,10 @@ export function Offer({ quota, reason, isSignedIn, actions }: OfferProps): React
   return (
     <PaywallLayout
       title={reason ? blockedTitle : t('paywall.offerTitle')}
-      sentences={[reason ?? (quota && t('paywall.allowance', { limit: quota.dailyLimit })), resetText]}
+      sentences={[
+        reason ?? (quota && t('paywall.allowance', { limit: quota.dailyLimit })),
+        isOnSale ? reset?.text : undefined,
+      ]}
       footer={
         <>
           <ServerStatusBanner />
@@ -56,12 +60,13 @@ export function Offer({ quota, reason, isSignedIn, actions }: OfferProps): React
         </>
       }
     >
+      {!isOnSale && reset && <ResetCard reset={reset} />}
       <TierCard currentTier={isSignedIn ? 'signed_in' : 'anonymous'} />
       {isOnSale ? (
         <BenefitList isAiAvailable={quota?.aiAvailable ?? false} />
       ) : (
         <Card isList>
-          <ListRow icon={Clock} title={t('paywall.noStoreTitle')} description={t('paywall.noStoreDescription')} />
+          <ListRow icon={Zap} title={t('paywall.noStoreTitle')} description={t('paywall.noStoreDescription')} />
         </Card>
       )}
       {plans && selectedPlan && <PlanPicker plans={plans} selectedPlan={selectedPlan} onSelect={setSelectedPlanId} />}

@@ -20,17 +20,26 @@ interface PaywallLayoutProps {
   title: string;
   /** One sentence a line. */
   sentences: (string | undefined)[];
+  /** For content that leaves room on a phone. A tablet always shows the artwork. */
+  hasArtwork?: boolean;
   footer: ReactNode;
   children: ReactNode;
 }
 
-export function PaywallLayout({ title, sentences, footer, children }: PaywallLayoutProps): ReactElement {
+export function PaywallLayout({
+  title,
+  sentences,
+  hasArtwork = false,
+  footer,
+  children,
+}: PaywallLayoutProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const { height, fontScale } = useWindowDimensions();
   const isTablet = useIsTablet();
+  const isIllustrated = hasArtwork || isTablet;
   const isFooterPinned = !isTablet && height / fontScale >= MIN_PINNED_FOOTER_HEIGHT;
   const description = sentences.filter(Boolean).join('\n');
   const footerView = (
@@ -44,13 +53,13 @@ export function PaywallLayout({ title, sentences, footer, children }: PaywallLay
       </View>
       <ScrollView showsVerticalScrollIndicator={false} contentContainerStyle={isTablet && styles.centered}>
         <View style={[styles.column, styles.content]}>
-          <View style={[styles.introduction, isTablet && styles.tabletIntroduction]}>
-            {isTablet && <PhotoStackArtwork kind="images" height={120} />}
-            <Text role="heading" variant="pageTitle" isCentered={isTablet}>
+          <View style={[styles.introduction, isIllustrated && styles.illustratedIntroduction]}>
+            {isIllustrated && <PhotoStackArtwork kind="images" height={120} />}
+            <Text role="heading" variant="pageTitle" isCentered={isIllustrated}>
               {title}
             </Text>
             {description !== '' && (
-              <Text color="textSecondary" isCentered={isTablet}>
+              <Text color="textSecondary" isCentered={isIllustrated}>
                 {description}
               </Text>
             )}
@@ -71,6 +80,6 @@ const useStyles = createThemedStyles((colors) => ({
   column: { alignSelf: 'center', width: '100%', maxWidth: SIZES.sheetWidth, paddingHorizontal: SPACING.lg },
   content: { gap: SPACING.md, paddingBottom: SPACING.md },
   introduction: { gap: SPACING.sm, padding: SPACING.xs },
-  tabletIntroduction: { alignItems: 'center', paddingBottom: SPACING.md },
+  illustratedIntroduction: { alignItems: 'center', paddingBottom: SPACING.md },
   footer: { gap: SPACING.sm, paddingTop: SPACING.sm },
 }));

@@ -8,7 +8,7 @@ async function renderPaywall(prepare?: (context: AppContext) => unknown): Promis
   const context = await renderApp({ prepare });
   fireEvent.press(screen.getByRole('tab', { name: 'Account' }));
   fireEvent.press(await screen.findByRole('button', { name: 'Subscribe' }));
-  await screen.findByText(/Your allowance resets at/);
+  await screen.findByText(/Units reset at|New units at/);
   return context;
 }
 

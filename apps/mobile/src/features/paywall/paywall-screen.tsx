@@ -7,17 +7,20 @@ import { showToast } from '@/components/ui/toast';
 import { UsageCard } from '@/features/account/usage-card';
 import { useAccount } from '@/features/account/use-account';
 import { useAccountActions } from '@/features/account/use-account-actions';
+import { useQuotaReset } from '@/features/account/use-quota-reset';
 import { useQuotaStore } from '@/features/quota/quota-store';
 import { useQuota } from '@/features/quota/use-quota';
 import type { RootScreenProps } from '@/navigation/routes';
 
 import { Offer } from './offer';
 import { PaywallLayout } from './paywall-layout';
+import { ResetCard } from './reset-card';
 
 /** Opens over the form or job that ran out of units, which is intact when it closes. */
 export function PaywallScreen({ navigation, route }: RootScreenProps<'Paywall'>): ReactElement {
   const { t } = useTranslation();
   const { quota, remainingUnits } = useQuota();
+  const reset = useQuotaReset(quota);
   const { isSignedIn } = useAccount();
   const requiredUnits = route.params?.requiredUnits;
 
@@ -43,14 +46,16 @@ export function PaywallScreen({ navigation, route }: RootScreenProps<'Paywall'>)
 
   const reason = getReason();
   if (!isSignedIn || quota?.tier !== 'subscriber') {
-    return <Offer quota={quota} reason={reason} isSignedIn={isSignedIn} actions={actions} />;
+    return <Offer quota={quota} reset={reset} reason={reason} isSignedIn={isSignedIn} actions={actions} />;
   }
   return (
     <PaywallLayout
       title={t(reason ? 'paywall.blockedTitle' : 'account.outcomes.subscribed')}
       sentences={[reason]}
+      hasArtwork
       footer={<Button label={t('common.done')} onPress={() => navigation.goBack()} />}
     >
+      {reset && <ResetCard reset={reset} />}
       <UsageCard quota={quota} />
     </PaywallLayout>
   );

@@ -1,7 +1,14 @@
 import { isRtlLanguage } from '@pixmill/contract/languages';
 
 import { insertDuration } from '../messages';
-import { ASSETS_PATH, CODE_LIFETIME_MINUTES, SEND_CODE_PATH, SIGN_IN_PATH, VERIFY_CODE_PATH } from './constants';
+import {
+  ASSETS_PATH,
+  CODE_LENGTH,
+  CODE_LIFETIME_MINUTES,
+  SEND_CODE_PATH,
+  SIGN_IN_PATH,
+  VERIFY_CODE_PATH,
+} from './constants';
 import { html, type Html } from './html';
 import { LOGO } from './logo';
 import type { PageContext } from './page-context';
@@ -76,12 +83,6 @@ export function renderEmailPage(context: PageContext, email = '', notice?: Notic
   return renderDocument(context, messages.emailTitle, messages.emailIntro, form);
 }
 
-function renderCodeDocument(context: PageContext, email: string, form: Html): string {
-  const [textBefore, textAfter] = context.messages.codeIntro.split('{{email}}');
-  const intro = html`${textBefore}<bdi>${email}</bdi>${textAfter}`;
-  return renderDocument(context, context.messages.codeTitle, intro, form);
-}
-
 export function renderCodePage(context: PageContext, email: string, notice?: Notice, code = ''): string {
   const { messages, language, oauthQuery } = context;
   const form = html`<form method="post" action="${VERIFY_CODE_PATH}?${oauthQuery}" novalidate>
@@ -92,6 +93,7 @@ export function renderCodePage(context: PageContext, email: string, notice?: Not
         name="code"
         value="${code}"
         dir="ltr"
+        placeholder="${'–'.repeat(CODE_LENGTH)}"
         inputmode="numeric"
         autocomplete="one-time-code"
         enterkeyhint="done"
@@ -108,10 +110,11 @@ export function renderCodePage(context: PageContext, email: string, notice?: Not
       <a href="${SIGN_IN_PATH}?${oauthQuery}">${messages.changeEmail}</a>
     </div>
   </form>`;
-  return renderCodeDocument(context, email, form);
+  const [textBefore, textAfter] = messages.codeIntro.split('{{email}}');
+  return renderDocument(context, messages.codeTitle, html`${textBefore}<bdi>${email}</bdi>${textAfter}`, form);
 }
 
-/** Renders the code page without its field, for a code that can no longer be used. */
+/** Renders the offer of a new code, for a code that can no longer be used. */
 export function renderResendPage(context: PageContext, email: string, reason: string): string {
   const { messages, oauthQuery } = context;
   const form = html`<form method="post" action="${SEND_CODE_PATH}?${oauthQuery}">
@@ -120,7 +123,7 @@ export function renderResendPage(context: PageContext, email: string, reason: st
     <button class="primary" name="resend" value="true">${messages.resendCode}</button>
     <div class="links"><a href="${SIGN_IN_PATH}?${oauthQuery}">${messages.changeEmail}</a></div>
   </form>`;
-  return renderCodeDocument(context, email, form);
+  return renderDocument(context, messages.restartTitle, html`<bdi>${email}</bdi>`, form);
 }
 
 export function renderRestartPage(context: PageContext): string {

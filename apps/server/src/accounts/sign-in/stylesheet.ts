@@ -16,9 +16,7 @@ export const STYLESHEET = `
 body {
   min-height: 100dvh;
   padding: 24px 16px 32px;
-  background:
-    radial-gradient(380px 260px at 50% 0, color-mix(in srgb, var(--accent) 16%, transparent), transparent) no-repeat,
-    var(--background);
+  background: radial-gradient(90% 306px at 25% 0, var(--glow), transparent) no-repeat, var(--background);
   color: var(--text);
   font: 400 1rem/1.4 'Inter Variable', system-ui, sans-serif;
   overflow-wrap: break-word;
@@ -36,12 +34,12 @@ h1 { font-size: 2rem; font-weight: 600; line-height: 1.35; }
 :root[data-script='Latn'] h1 { letter-spacing: -0.025em; line-height: 1.125; }
 
 form { display: grid; grid-template-columns: minmax(0, 1fr); gap: 12px; }
-label { display: grid; gap: 2px; padding: 14px 16px; border-radius: 24px; background: var(--surface); }
+label { display: grid; padding: 14px 16px 6px; border-radius: 24px; background: var(--surface); }
 label:focus-within { outline: 2px solid var(--text); outline-offset: -2px; }
 label:has([aria-invalid='true']) { outline: 2px solid var(--danger); outline-offset: -2px; }
 label span { color: var(--textSecondary); font-size: 0.875rem; }
 input {
-  width: 100%; min-height: 36px; padding: 0; border: 0; outline: 0;
+  width: 100%; min-height: 44px; padding: 0; border: 0; outline: 0;
   background: none; color: inherit; caret-color: var(--accent); font: inherit; font-size: 1.25rem; font-weight: 500;
 }
 [dir='rtl'] input { text-align: right; }
