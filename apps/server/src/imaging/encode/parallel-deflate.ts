@@ -3,7 +3,7 @@ import { constants, createDeflate } from 'node:zlib';
 
 import { encodeUint32BE } from '../containers/integers';
 
-const COMPRESSION_LEVEL = 3;
+const COMPRESSION_LEVEL = 2;
 const ZLIB_HEADER = Buffer.from([0x78, 0x5e]);
 /** An empty final block with fixed Huffman codes. */
 const FINAL_BLOCK = Buffer.from([0x03, 0x00]);

@@ -8,7 +8,7 @@ import type { EncoderOptions } from './encoder';
 /** Up to this pixel count an encoder's more thorough setting costs only a few tens of milliseconds. */
 const MAX_SMALL_PIXEL_COUNT = 1_000_000;
 /** From this quality on, chroma subsampling would be the largest remaining error. */
-const MIN_FULL_CHROMA_QUALITY = 91;
+const MIN_FULL_CHROMA_QUALITY = 90;
 
 export async function encodeJpeg(source: SourceImage, options: EncoderOptions, signal: AbortSignal): Promise<Buffer> {
   const quality = options.quality ?? FORMAT_CAPABILITIES.jpg.defaultQuality;
@@ -51,6 +51,6 @@ function isSmall({ size }: EncoderOptions): boolean {
   return size.width * size.height <= MAX_SMALL_PIXEL_COUNT;
 }
 
-function getChromaSubsampling(quality = 0): string {
+export function getChromaSubsampling(quality = 0): string {
   return quality >= MIN_FULL_CHROMA_QUALITY ? '4:4:4' : '4:2:0';
 }

@@ -23,6 +23,8 @@ const MATRICES: Record<number, { scale: string; zscale: string }> = {
 const REFERENCE_WHITE_NITS = 203;
 const PEAK_NITS = 1000;
 const SRGB_TRANSFER = 'iec61966-2-1';
+/** swscale's default path is up to 2 levels too dark. These flags give libheif's pixels for 15% more time. */
+const EXACT_SCALE_FILTER = 'scale=flags=neighbor+accurate_rnd+full_chroma_int';
 
 /**
  * Returns the filter chain that tone-maps HDR frames to sRGB, as `gbrp`. The frames' matrix, range and primaries tags
@@ -57,8 +59,8 @@ export function getSrgbConversionFilter(color: NclxColor): string {
 
 /** Returns the filter that converts YUV to RGB with the matrix and range of `color`, or else of the bitstream. */
 export function getRgbConversionFilter(color: NclxColor | undefined): string {
-  if (!color) return 'scale';
-  return `scale=in_color_matrix=${MATRICES[color.matrix]?.scale ?? 'auto'}:in_range=${getRangeName(color)}`;
+  if (!color) return EXACT_SCALE_FILTER;
+  return `${EXACT_SCALE_FILTER}:in_color_matrix=${MATRICES[color.matrix]?.scale ?? 'auto'}:in_range=${getRangeName(color)}`;
 }
 
 function getRangeName(color: NclxColor): string {
