@@ -14,13 +14,16 @@ const SKY = `<linearGradient id="sky" gradientUnits="userSpaceOnUse" x1="0" y1="
 const HILLS = `<path d="M-25 100 17 69l22 17 15-7 16 8 16-12 39 25v25H-25z" fill="#7A2836"/>
   <path d="M-25 103C0 92 18 84 42 90s44 3 83-10v45H-25z" fill="#35142A"/>`;
 
-/** Four sails around a hub: a windmill in the place of the artwork's sun. */
-function drawSails(centerY: number, scale: number): string {
-  const sails = [0, 90, 180, 270].map(
-    (angle) =>
-      `<path transform="rotate(${angle})" d="M1.4-3.4V-27.5a2.5 2.5 0 0 1 2.9-2.5A16.5 16.5 0 0 1 18-13.7V-3.4a2 2 0 0 1-2 2H3.4a2 2 0 0 1-2-2z"/>`,
-  );
-  return `<g transform="translate(50 ${centerY}) scale(${scale}) rotate(20)" fill="#FFF6E6">${sails.join('')}</g>`;
+/** A windmill whose sails are made of pixels. */
+function drawWindmill(centerY: number, scale: number): string {
+  const sail = `<rect x="-1.3" y="-12" width="2.6" height="12"/>
+    <rect x="-4.5" y="-18" width="9" height="9" rx="2.2"/><rect x="-7" y="-33.5" width="14" height="14" rx="3.4"/>`;
+  const sails = [45, 135, 225, 315].map((angle) => `<g transform="rotate(${angle})">${sail}</g>`);
+  return `<g transform="translate(50 ${centerY}) scale(${scale})" fill="#FFF6E6">${sails.join('')}<circle r="3.8"/></g>`;
+}
+
+function drawTower(hubY: number): string {
+  return `<path d="M44 ${hubY}a6 6 0 0 1 12 0L62 100H38z" fill="#35142A"/>`;
 }
 
 function drawWidgetTile(index: number): string {
@@ -38,14 +41,14 @@ async function renderImage(name: string, viewBox: string, content: string, isOpa
     .toFile(path.join(ASSET_DIRECTORY, `${name}.png`));
 }
 
-const icon = `${SKY}${HILLS}${drawSails(42, 1)}`;
+const icon = `${SKY}${HILLS}${drawTower(42)}${drawWindmill(42, 1)}`;
 // A launcher shows the middle two thirds of an adaptive layer.
 const adaptiveViewBox = '-25 -25 150 150';
 
 // The App Store refuses an icon with an alpha channel.
 await renderImage('icon', '0 0 100 100', icon, true);
-await renderImage('adaptive-background', adaptiveViewBox, `${SKY}${HILLS}`, true);
-await renderImage('adaptive-foreground', adaptiveViewBox, drawSails(47, 0.95));
+await renderImage('adaptive-background', adaptiveViewBox, `${SKY}${HILLS}${drawTower(47)}`, true);
+await renderImage('adaptive-foreground', adaptiveViewBox, drawWindmill(47, 0.95));
 await renderImage(
   'splash',
   '0 0 100 100',

@@ -106,7 +106,7 @@ module.exports = ({ projectRoot, appId = APP_ID }) => {
     },
     plugins: [
       // The first plugin's changes are applied last.
-      resolvePath('plugins/with-widget-corrections.js'),
+      resolvePath('plugins/with-extension-corrections.js'),
       resolvePath('plugins/with-single-intent-delivery.js'),
       resolvePath('plugins/without-dev-client.js'),
       ['expo-build-properties', { android: { usesCleartextTraffic: false } }],

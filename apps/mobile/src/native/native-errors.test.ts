@@ -31,6 +31,12 @@ describe('mapWriteError', () => {
     expect(mapWriteError(new Error('Nicht genügend Speicherplatz'), 1_000_000)).toBeInstanceOf(StorageFullError);
   });
 
+  it("reports SQLite's full disk as full storage", () => {
+    expect(mapWriteError(new Error('Error code 13: database or disk is full'), FREE_BYTES)).toBeInstanceOf(
+      StorageFullError,
+    );
+  });
+
   it('keeps any other error', () => {
     const error = new Error('Permission denied');
 

@@ -9,7 +9,8 @@ export function hasNativeErrorCode(error: unknown, ...codes: string[]): boolean 
 
 /** Returns a `StorageFullError` if lack of space explains `error`, and otherwise `error` itself. */
 export function mapWriteError(error: unknown, freeBytes: number): unknown {
-  const isStorageFull = freeBytes < MIN_FREE_BYTES || /ENOSPC|No space left|enough space/i.test(String(error));
+  const isStorageFull =
+    freeBytes < MIN_FREE_BYTES || /ENOSPC|No space left|enough space|disk is full/i.test(String(error));
   return isStorageFull ? new StorageFullError(`A write failed with freeBytes ${freeBytes}: ${String(error)}`) : error;
 }
 

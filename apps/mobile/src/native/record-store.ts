@@ -1,6 +1,9 @@
+import { Paths } from 'expo-file-system';
 import type { SQLiteDatabase } from 'expo-sqlite';
 
 import type { RecordStore, StoredRecord } from '@/services/record-store';
+
+import { mapWriteError } from './native-errors';
 
 export function createRecordStore(database: SQLiteDatabase, tableName: 'jobs' | 'edit_sessions'): RecordStore {
   database.execSync(`CREATE TABLE IF NOT EXISTS ${tableName} (id TEXT PRIMARY KEY NOT NULL, value TEXT NOT NULL)`);
@@ -10,7 +13,9 @@ export function createRecordStore(database: SQLiteDatabase, tableName: 'jobs' | 
   async function runInOrder(statement: string, ...parameters: string[]): Promise<void> {
     const write = lastWrite.then(() => database.runAsync(statement, parameters));
     lastWrite = write.catch(() => undefined);
-    await write;
+    await write.catch((error: unknown) => {
+      throw mapWriteError(error, Paths.availableDiskSpace);
+    });
   }
 
   return {
