@@ -117,7 +117,7 @@ it('exports text over a transparent picture as a PNG that is not mirrored in Ara
   const app = await openEditor({ name: 'empty.png', buffer }, { language: 'ar', deviceScaleFactor: 2 });
   await app.pressControl(app.t('editor.modes.text'));
   await app.pressControl(app.t('editor.text.add'));
-  await app.getField(app.t('editor.modes.text')).fill('سلام\nسلام');
+  await app.getField(app.t('editor.modes.text')).fill('سلام لك\nسلام');
   await app.pressControl(app.t('common.done'));
   await dragOnPicture(app, createLine([0.5, 0.5], [0.2, 0.5]));
 
@@ -128,14 +128,18 @@ it('exports text over a transparent picture as a PNG that is not mirrored in Ara
   expect(info.width / 2 - (info.trimOffsetLeft ?? 0)).toBeCloseTo(500, -2);
   // Two lines of a 173 px font.
   expect(info.height).toBeGreaterThan(300);
+  expect(info.height).toBeLessThan(485);
   expect((await readColors(output))(2000, 500)).toBe('transparent');
 });
 
-it('makes no request while online, from a pinch to the export', async () => {
-  const app = await openEditor(getFixturePath('quadrants.png'));
+it('opens a shared picture, and makes no request while online from a pinch to the export', async () => {
+  const app = await openApp({ sharedFiles: [getFixturePath('quadrants.png')] });
+  await app.waitForText('Choose tool');
+  await app.pressControl('Edit on Device');
+  await app.pressControl('Draw');
+  // A reconnection is what makes a quota query refetch.
   await app.setOffline(true);
   await app.setOffline(false);
-  await app.pressControl('Draw');
 
   await dragOnPicture(app, createLine([0.45, 0.5], [0.3, 0.5]), createLine([0.55, 0.5], [0.7, 0.5]));
   await app.pressControl('Zoom out to fit');

@@ -20,6 +20,8 @@ async function cloneSelfContained(node: Node): Promise<Node> {
   const clone = document.createElement(node.tagName);
   const style = getComputedStyle(node);
   for (const property of Array.from(style)) clone.style.setProperty(property, style.getPropertyValue(property));
+  // A computed width is rounded, so a line that fills it exactly would wrap.
+  if (node.firstChild instanceof Text) Object.assign(clone.style, { width: 'auto', inlineSize: 'auto' });
   if (node instanceof HTMLImageElement) {
     clone.setAttribute('src', await readAsDataUri(await (await fetch(node.src)).blob()));
   }

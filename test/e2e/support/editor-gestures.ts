@@ -13,8 +13,9 @@ interface Box {
 /** Returns the box on the page of the displayed picture, or of the signature pad. */
 export async function getBox(app: PreviewApp, testId: 'editor-picture' | 'signature-pad'): Promise<Box> {
   const locator = app.page.getByTestId(testId).last();
-  // A trial action waits until the sheet around the element has stopped moving.
-  await (testId === 'signature-pad' ? locator.hover({ trial: true }) : locator.waitFor());
+  // A trial action waits until no sheet is moving or covering the surface.
+  const surface = testId === 'signature-pad' ? locator : app.page.getByTestId('editor-canvas').last();
+  await surface.hover({ trial: true });
   const box = await locator.boundingBox();
   if (!box) throw new Error(`testId ${testId} has no bounding box`);
   return box;

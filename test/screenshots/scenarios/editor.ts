@@ -50,7 +50,6 @@ export const scenarios: Scenario[] = [
       await dragFingers(app, await getBox(app, 'signature-pad'), SIGNATURE);
       await captureScreen('editor-signature-pad');
       await app.pressControl(t('editor.signature.place'));
-      await app.page.getByTestId('signature-pad').waitFor({ state: 'detached' });
       await app.pressControl(t('editor.colors.white'));
       await dragOnPicture(app, createLine([0.5, 0.5], [0.66, 0.83]));
       await captureScreen('editor-sign');

@@ -141,6 +141,17 @@ it('adds an export to History for no units and opens its Result', async () => {
   ]);
 });
 
+it('opens the output of a Result as a new session', async () => {
+  await renderEditor();
+  await pressControl('9:16', 'radio');
+  await pressControl('Export');
+
+  await pressControl('Edit');
+
+  expect(await screen.findByText(/Edited on this device · 135 × 240/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Undo' })).toBeDisabled();
+});
+
 it('reports a failed capture, adds no job and keeps the edits', async () => {
   const { services } = await renderEditor();
   await pressControl('Draw', 'tab');

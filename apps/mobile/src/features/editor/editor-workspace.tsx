@@ -11,35 +11,16 @@ import { createThemedStyles } from '@/theme/theme';
 import { SPACING } from '@/theme/tokens';
 
 import { EditorCanvas } from './canvas/editor-canvas';
-import { AdjustOptions } from './controls/adjust-options';
-import { CropOptions } from './controls/crop-options';
-import { DrawOptions } from './controls/draw-options';
 import { EditorHeader } from './controls/editor-header';
 import { LeaveGuard } from './controls/leave-guard';
 import { ModeBar } from './controls/mode-bar';
+import { ModeOptions } from './controls/mode-options';
 import { ProgressOverlay } from './controls/progress-overlay';
-import { SignOptions } from './controls/sign-options';
 import { SignatureSheet } from './controls/signature-sheet';
 import { TextComposer } from './controls/text-composer';
-import { TextOptions } from './controls/text-options';
 import { ExportSurface } from './export/export-surface';
 import { useExport } from './export/use-export';
 import { useEditorState } from './state/editor-context';
-
-function ModeOptions({ onOpenPad }: { onOpenPad: () => void }): ReactElement {
-  switch (useEditorState(({ mode, isAdjusting }) => (isAdjusting ? 'adjust' : mode))) {
-    case 'adjust':
-      return <AdjustOptions />;
-    case 'crop':
-      return <CropOptions />;
-    case 'draw':
-      return <DrawOptions />;
-    case 'text':
-      return <TextOptions />;
-    case 'sign':
-      return <SignOptions onOpenPad={onOpenPad} />;
-  }
-}
 
 /** The picture with its controls. In a landscape window the modes stand beside the picture. */
 export function EditorWorkspace(): ReactElement {
@@ -64,7 +45,11 @@ export function EditorWorkspace(): ReactElement {
           <EditorHeader onExport={() => void startExport()} />
         </View>
         <View style={styles.columns}>
-          {isLandscape && <ModeBar isVertical />}
+          {isLandscape && (
+            <View style={styles.rail}>
+              <ModeBar isVertical />
+            </View>
+          )}
           <View style={styles.column}>
             <EditorCanvas />
             <View style={[styles.controls, isComposing && styles.hidden]}>
@@ -72,6 +57,8 @@ export function EditorWorkspace(): ReactElement {
               {!isLandscape && <ModeBar isVertical={false} />}
             </View>
           </View>
+          {/* Balances the rail, so that the picture is centered under the header. */}
+          {isLandscape && <View style={styles.rail} />}
         </View>
       </View>
       {isComposing && <TextComposer />}
@@ -89,6 +76,7 @@ export function EditorWorkspace(): ReactElement {
 const useStyles = createThemedStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   columns: { flex: 1, flexDirection: 'row' },
+  rail: { width: 114, justifyContent: 'center' },
   column: { flex: 1 },
   controls: { gap: SPACING.lg },
   hidden: { opacity: 0 },

@@ -58,7 +58,7 @@ export function EditorCanvas(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  container: { flex: 1, marginVertical: SPACING.xs },
+  container: { flex: 1, marginTop: SPACING.sm, marginBottom: SPACING.xs },
   canvas: { flex: 1, overflow: 'hidden' },
   fitButton: { position: 'absolute', top: SPACING.md, end: SPACING.lg },
 });

@@ -24,11 +24,10 @@ import { SPACING } from '@/theme/tokens';
 import type { Point } from '../model/geometry';
 import { getMarkBounds, isPlacedMark } from '../model/marks';
 import { getOrientedCrop } from '../model/operations';
-import { getAdjustTarget, getTargetPosition, moveTarget, resizeCrop, scaleTarget } from '../state/adjust-actions';
+import { getTargetPosition, isZoomTarget, moveTarget, resizeCrop, scaleTarget } from '../state/adjust-actions';
 import { useEditorState, useEditorStore } from '../state/editor-context';
 import { getSelectedMark } from '../state/editor-store';
 import { selectNextMark } from '../state/mark-actions';
-import { OptionRows } from './option-rows';
 import { TOOLBAR_FONT_SCALE, ToolbarButton } from './toolbar-button';
 
 const MOVE_BUTTONS = [
@@ -45,16 +44,27 @@ const RESIZE_BUTTONS = [
   { name: 'taller', icon: UnfoldVertical, direction: { x: 0, y: 1 } },
 ] as const;
 
-/** Buttons for everything that a drag or a pinch does. Each result is announced to the screen reader. */
-export function AdjustOptions(): ReactElement {
-  const { t } = useTranslation();
+/** Returns a function that tells the screen reader the size of the target, or the zoom. */
+function useSizeAnnouncer(): () => void {
   const { formatDimensions, formatPercent } = useFormatters();
+  const store = useEditorStore();
+  return () => {
+    const state = store.getState();
+    const mark = getSelectedMark(state);
+    const { width, height } = mark ? getMarkBounds(mark, state.textMeasurements) : getOrientedCrop(state.composition);
+    const dimensions = formatDimensions({ width: Math.round(width), height: Math.round(height) });
+    AccessibilityInfo.announceForAccessibility(isZoomTarget(state) ? formatPercent(state.viewport.zoom) : dimensions);
+  };
+}
+
+/** The buttons that replace a drag and a pinch. Each result is announced to the screen reader. */
+export function MoveAndScaleButtons(): ReactElement {
+  const { t } = useTranslation();
+  const { formatPercent } = useFormatters();
   const { isRtl } = useTheme();
   const store = useEditorStore();
-  const target = useEditorState(getAdjustTarget);
-  const isPenDown = useEditorState((state) => state.isPenDown);
-  const hasPlacedMarks = useEditorState(({ composition }) => composition.marks.some(isPlacedMark));
-  const isZooming = target === 'pen' || target === 'view';
+  const isZooming = useEditorState(isZoomTarget);
+  const announceSize = useSizeAnnouncer();
 
   function handleMove(direction: Point): void {
     moveTarget(store, direction);
@@ -64,33 +74,12 @@ export function AdjustOptions(): ReactElement {
     );
   }
 
-  function announceSize(): void {
-    const state = store.getState();
-    const mark = getSelectedMark(state);
-    const dimensions = mark ? getMarkBounds(mark, state.textMeasurements) : getOrientedCrop(state.composition);
-    const roundedDimensions = { width: Math.round(dimensions.width), height: Math.round(dimensions.height) };
-    AccessibilityInfo.announceForAccessibility(
-      isZooming ? formatPercent(state.viewport.zoom) : formatDimensions(roundedDimensions),
-    );
-  }
-
   function handleScale(sign: 1 | -1): void {
     scaleTarget(store, sign);
     announceSize();
   }
 
-  function handleResize(direction: Point): void {
-    resizeCrop(store, direction);
-    announceSize();
-  }
-
-  function handleSelectNext(): void {
-    selectNextMark(store);
-    const mark = getSelectedMark(store.getState());
-    AccessibilityInfo.announceForAccessibility(mark?.kind === 'text' ? mark.text : t('editor.signature.name'));
-  }
-
-  const choices = (
+  return (
     // The left arrow stays on the left in every layout direction.
     <View style={[styles.row, isRtl && styles.reversedRow]}>
       {MOVE_BUTTONS.map(({ name, icon, direction }) => (
@@ -108,10 +97,32 @@ export function AdjustOptions(): ReactElement {
       />
     </View>
   );
-  return (
-    <OptionRows choices={choices}>
-      {target === 'crop' &&
-        RESIZE_BUTTONS.map(({ name, icon, direction }) => (
+}
+
+/** The buttons that replace the mode's own gesture: a crop handle, a stroke, or a tap on a mark. */
+export function AdjustOptions(): ReactElement {
+  const { t } = useTranslation();
+  const store = useEditorStore();
+  const mode = useEditorState((state) => state.mode);
+  const isPenDown = useEditorState((state) => state.isPenDown);
+  const hasPlacedMarks = useEditorState(({ composition }) => composition.marks.some(isPlacedMark));
+  const announceSize = useSizeAnnouncer();
+
+  function handleResize(direction: Point): void {
+    resizeCrop(store, direction);
+    announceSize();
+  }
+
+  function handleSelectNext(): void {
+    selectNextMark(store);
+    const mark = getSelectedMark(store.getState());
+    AccessibilityInfo.announceForAccessibility(mark?.kind === 'text' ? mark.text : t('editor.signature.name'));
+  }
+
+  if (mode === 'crop') {
+    return (
+      <>
+        {RESIZE_BUTTONS.map(({ name, icon, direction }) => (
           <IconButton
             key={name}
             icon={icon}
@@ -119,30 +130,33 @@ export function AdjustOptions(): ReactElement {
             onPress={() => handleResize(direction)}
           />
         ))}
-      {target === 'pen' && (
-        <>
-          <Text
-            aria-hidden
-            variant="label"
-            color="textSecondary"
-            maxFontSizeMultiplier={TOOLBAR_FONT_SCALE}
-            style={styles.penLabel}
-          >
-            {t('editor.adjust.penDown')}
-          </Text>
-          <IconButton
-            icon={PenLine}
-            label={t('editor.adjust.penDown')}
-            variant={isPenDown ? 'selected' : 'surface'}
-            isChecked={isPenDown}
-            onPress={() => store.setState({ isPenDown: !isPenDown })}
-          />
-        </>
-      )}
-      {(target === 'mark' || target === 'view') && (
-        <ToolbarButton label={t('editor.adjust.selectNext')} isDisabled={!hasPlacedMarks} onPress={handleSelectNext} />
-      )}
-    </OptionRows>
+      </>
+    );
+  }
+  if (mode === 'draw') {
+    return (
+      <>
+        <Text
+          aria-hidden
+          variant="label"
+          color="textSecondary"
+          maxFontSizeMultiplier={TOOLBAR_FONT_SCALE}
+          style={styles.penLabel}
+        >
+          {t('editor.adjust.penDown')}
+        </Text>
+        <IconButton
+          icon={PenLine}
+          label={t('editor.adjust.penDown')}
+          variant={isPenDown ? 'selected' : 'surface'}
+          isChecked={isPenDown}
+          onPress={() => store.setState({ isPenDown: !isPenDown })}
+        />
+      </>
+    );
+  }
+  return (
+    <ToolbarButton label={t('editor.adjust.selectNext')} isDisabled={!hasPlacedMarks} onPress={handleSelectNext} />
   );
 }
 

@@ -16,10 +16,9 @@ import { hasOriginalFrame } from '../model/operations';
 import { setCropRatio } from '../state/crop-actions';
 import { useEditorState, useEditorStore } from '../state/editor-context';
 import { commitOperation } from '../state/editor-store';
-import { OptionRows } from './option-rows';
 import { TOOLBAR_FONT_SCALE, ToolbarButton } from './toolbar-button';
 
-function RatioChips(): ReactElement {
+export function RatioChips(): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const store = useEditorStore();
@@ -63,11 +62,10 @@ function RatioChips(): ReactElement {
 
 export function CropOptions(): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
   const store = useEditorStore();
   const isOriginal = useEditorState(({ composition }) => hasOriginalFrame(composition));
   return (
-    <OptionRows choices={<RatioChips />}>
+    <>
       <IconButton
         icon={RotateCwSquare}
         label={t('editor.crop.rotate')}
@@ -83,13 +81,13 @@ export function CropOptions(): ReactElement {
         isDisabled={isOriginal}
         onPress={() => commitOperation(store, { type: 'resetFrame' })}
       />
-    </OptionRows>
+    </>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  chips: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: SPACING.md },
-  target: { minWidth: SIZES.touchTarget, minHeight: SIZES.touchTarget, justifyContent: 'center' },
-  chip: { paddingHorizontal: SPACING.md - 1, paddingVertical: SPACING.sm - 2, borderRadius: RADII.capsule },
+  chips: { flexGrow: 1, paddingHorizontal: SPACING.sm },
+  target: { flexGrow: 1, minWidth: SIZES.touchTarget, minHeight: SIZES.touchTarget, justifyContent: 'center' },
+  chip: { paddingHorizontal: SPACING.sm + 2, paddingVertical: SPACING.sm - 2, borderRadius: RADII.capsule },
   selectedChip: { backgroundColor: colors.text },
 }));

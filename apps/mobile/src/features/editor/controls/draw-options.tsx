@@ -10,8 +10,6 @@ import { RADII, SIZES } from '@/theme/tokens';
 
 import { PEN_WIDTHS } from '../model/pen';
 import { useEditorState, useEditorStore } from '../state/editor-context';
-import { MarkColorSwatches } from './color-swatches';
-import { OptionRows } from './option-rows';
 
 const SAMPLE_PATH = 'M5 18c3-7 6-9 8-5s5 3 10-4';
 const SAMPLE_SIDE = 28;
@@ -24,33 +22,31 @@ export function DrawOptions(): ReactElement {
   const selectedWidth = useEditorState((state) => state.penWidth);
   const selectWidth = useSelectionHandler((penWidth: number) => store.setState({ penWidth }));
   return (
-    <OptionRows choices={<MarkColorSwatches mode="draw" />}>
-      <View role="radiogroup" aria-label={t('editor.penWidth')} style={styles.group}>
-        {PEN_WIDTHS.map((penWidth, index) => {
-          const isSelected = penWidth === selectedWidth;
-          return (
-            <Touchable
-              key={penWidth}
-              role="radio"
-              aria-label={t('editor.penWidthOption', { level: index + 1 })}
-              aria-checked={isSelected}
-              onPress={() => selectWidth(penWidth)}
-              style={[styles.option, isSelected && styles.selectedOption]}
-            >
-              <Svg width={SAMPLE_SIDE} height={SAMPLE_SIDE}>
-                <Path
-                  d={SAMPLE_PATH}
-                  fill="none"
-                  stroke={isSelected ? colors.text : colors.textSecondary}
-                  strokeWidth={1.25 * 1.8 ** index}
-                  strokeLinecap="round"
-                />
-              </Svg>
-            </Touchable>
-          );
-        })}
-      </View>
-    </OptionRows>
+    <View role="radiogroup" aria-label={t('editor.penWidth')} style={styles.group}>
+      {PEN_WIDTHS.map((penWidth, index) => {
+        const isSelected = penWidth === selectedWidth;
+        return (
+          <Touchable
+            key={penWidth}
+            role="radio"
+            aria-label={t('editor.penWidthOption', { level: index + 1 })}
+            aria-checked={isSelected}
+            onPress={() => selectWidth(penWidth)}
+            style={[styles.option, isSelected && styles.selectedOption]}
+          >
+            <Svg width={SAMPLE_SIDE} height={SAMPLE_SIDE}>
+              <Path
+                d={SAMPLE_PATH}
+                fill="none"
+                stroke={isSelected ? colors.text : colors.textSecondary}
+                strokeWidth={1.25 * 1.8 ** index}
+                strokeLinecap="round"
+              />
+            </Svg>
+          </Touchable>
+        );
+      })}
+    </View>
   );
 }
 

@@ -7,6 +7,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsTablet } from '@/components/layout/use-is-tablet';
 import { Button } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
 import { IconButton } from '@/components/ui/icon-button';
@@ -46,12 +47,15 @@ export function EditorHeader({ onExport }: { onExport: () => void }): ReactEleme
   const { t } = useTranslation();
   const navigation = useNavigation();
   const store = useEditorStore();
+  const isTablet = useIsTablet();
   const hasUndo = useEditorState(({ session }) => canUndo(session));
   const hasRedo = useEditorState(({ session }) => canRedo(session));
   return (
     <View style={styles.header}>
       <View style={styles.buttons}>
-        <IconButton icon={X} label={t('common.close')} onPress={() => navigation.goBack()} />
+        <View style={isTablet && styles.tabletStart}>
+          <IconButton icon={X} label={t('common.close')} onPress={() => navigation.goBack()} />
+        </View>
         <View style={styles.history}>
           <IconButton
             icon={Undo}
@@ -68,7 +72,9 @@ export function EditorHeader({ onExport }: { onExport: () => void }): ReactEleme
             onPress={() => updateSession(store, redoOperation)}
           />
         </View>
-        <Button label={t('editor.export')} size="small" maxFontScale={TOOLBAR_FONT_SCALE} onPress={onExport} />
+        <View style={isTablet && styles.tabletEnd}>
+          <Button label={t('editor.export')} size="small" maxFontScale={TOOLBAR_FONT_SCALE} onPress={onExport} />
+        </View>
       </View>
       <StatusLine />
     </View>
@@ -78,6 +84,8 @@ export function EditorHeader({ onExport }: { onExport: () => void }): ReactEleme
 const styles = StyleSheet.create({
   header: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm },
   buttons: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: SPACING.sm },
+  tabletStart: { flex: 1 },
+  tabletEnd: { flex: 1, alignItems: 'flex-end' },
   history: { flexDirection: 'row', gap: SPACING.sm },
   status: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: SPACING.xs + 2 },
   statusText: { flexShrink: 1 },

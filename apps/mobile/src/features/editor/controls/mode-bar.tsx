@@ -26,7 +26,7 @@ export function ModeBar({ isVertical }: { isVertical: boolean }): ReactElement {
   const selectedMode = useEditorState(({ mode }) => mode);
   const selectMode = useSelectionHandler((mode: EditorMode) => setMode(store, mode));
   return (
-    <View role="tablist" style={[styles.bar, isVertical ? styles.verticalBar : styles.horizontalBar]}>
+    <View role="tablist" style={[styles.bar, !isVertical && styles.horizontalBar]}>
       {EDITOR_MODES.map((mode) => {
         const isSelected = mode === selectedMode;
         const color = isSelected ? 'text' : 'textSecondary';
@@ -56,7 +56,6 @@ export function ModeBar({ isVertical }: { isVertical: boolean }): ReactElement {
 const useStyles = createThemedStyles((colors) => ({
   bar: { alignSelf: 'center', padding: 5, borderRadius: RADII.sheet + 2, backgroundColor: colors.elevated },
   horizontalBar: { flexDirection: 'row', width: '89%', maxWidth: 420 },
-  verticalBar: { marginStart: SPACING.lg },
   tab: {
     alignItems: 'center',
     justifyContent: 'center',

@@ -14,8 +14,6 @@ import { useSavedSignatureStore } from '../session/saved-signature-store';
 import { useEditorState, useEditorStore } from '../state/editor-context';
 import { getSelectedMark } from '../state/editor-store';
 import { deleteSelectedMark, placeSignature } from '../state/mark-actions';
-import { MarkColorSwatches } from './color-swatches';
-import { OptionRows } from './option-rows';
 import { SavedSignatureButton } from './saved-signature-button';
 import { ToolbarButton } from './toolbar-button';
 
@@ -28,7 +26,7 @@ export function SignOptions({ onOpenPad }: { onOpenPad: () => void }): ReactElem
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
   const offeredSignature = hasSelection ? undefined : savedSignature;
   return (
-    <OptionRows choices={<MarkColorSwatches mode="sign" />}>
+    <>
       {offeredSignature ? (
         <>
           <View style={styles.saved}>
@@ -56,7 +54,7 @@ export function SignOptions({ onOpenPad }: { onOpenPad: () => void }): ReactElem
         onConfirm={() => useSavedSignatureStore.setState({ signature: undefined })}
         onClose={() => setIsConfirmingDeletion(false)}
       />
-    </OptionRows>
+    </>
   );
 }
 

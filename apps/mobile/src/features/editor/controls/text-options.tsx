@@ -11,39 +11,34 @@ import { IconButton } from '@/components/ui/icon-button';
 import { useEditorState, useEditorStore } from '../state/editor-context';
 import { getSelectedMark } from '../state/editor-store';
 import { deleteSelectedMark, SCALE_STEP, scaleSelectedMark, startNewText } from '../state/mark-actions';
-import { MarkColorSwatches } from './color-swatches';
-import { OptionRows } from './option-rows';
 import { ToolbarButton } from './toolbar-button';
 
 export function TextOptions(): ReactElement {
   const { t } = useTranslation();
   const store = useEditorStore();
   const markId = useEditorState((state) => getSelectedMark(state)?.id);
+  if (markId === undefined) {
+    return <ToolbarButton label={t('editor.text.add')} icon={Plus} onPress={() => startNewText(store)} />;
+  }
   return (
-    <OptionRows choices={<MarkColorSwatches mode="text" />}>
-      {markId === undefined ? (
-        <ToolbarButton label={t('editor.text.add')} icon={Plus} onPress={() => startNewText(store)} />
-      ) : (
-        <>
-          <IconButton icon={Plus} label={t('editor.text.add')} onPress={() => startNewText(store)} />
-          <IconButton
-            icon={Pencil}
-            label={t('editor.text.edit')}
-            onPress={() => store.setState({ textTarget: { markId } })}
-          />
-          <IconButton
-            icon={AArrowDown}
-            label={t('editor.text.smaller')}
-            onPress={() => scaleSelectedMark(store, 1 / SCALE_STEP)}
-          />
-          <IconButton
-            icon={AArrowUp}
-            label={t('editor.text.larger')}
-            onPress={() => scaleSelectedMark(store, SCALE_STEP)}
-          />
-          <IconButton icon={Trash} label={t('common.delete')} onPress={() => deleteSelectedMark(store)} />
-        </>
-      )}
-    </OptionRows>
+    <>
+      <IconButton icon={Plus} label={t('editor.text.add')} onPress={() => startNewText(store)} />
+      <IconButton
+        icon={Pencil}
+        label={t('editor.text.edit')}
+        onPress={() => store.setState({ textTarget: { markId } })}
+      />
+      <IconButton
+        icon={AArrowDown}
+        label={t('editor.text.smaller')}
+        onPress={() => scaleSelectedMark(store, 1 / SCALE_STEP)}
+      />
+      <IconButton
+        icon={AArrowUp}
+        label={t('editor.text.larger')}
+        onPress={() => scaleSelectedMark(store, SCALE_STEP)}
+      />
+      <IconButton icon={Trash} label={t('common.delete')} onPress={() => deleteSelectedMark(store)} />
+    </>
   );
 }

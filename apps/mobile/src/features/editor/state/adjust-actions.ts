@@ -40,10 +40,15 @@ const CROP_STEP = 0.04;
 /** What the adjustment buttons act on. */
 type AdjustTarget = 'crop' | 'mark' | 'pen' | 'view';
 
-export function getAdjustTarget(state: EditorState): AdjustTarget {
+function getAdjustTarget(state: EditorState): AdjustTarget {
   if (state.mode === 'crop') return 'crop';
   if (state.mode === 'draw') return 'pen';
   return getSelectedMark(state) ? 'mark' : 'view';
+}
+
+/** Returns true if `scaleTarget` zooms the view. */
+export function isZoomTarget(state: EditorState): boolean {
+  return ['pen', 'view'].includes(getAdjustTarget(state));
 }
 
 export function getPenPoint(state: EditorState): Point {
