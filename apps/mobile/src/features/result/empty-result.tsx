@@ -3,13 +3,11 @@ import { useNavigation } from '@react-navigation/native';
 import Ban from 'lucide-react-native/icons/ban';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Screen } from '@/components/layout/screen';
-import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Icon } from '@/components/ui/icon';
@@ -27,6 +25,7 @@ import { FLOATING_SHADOW, RADII, SPACING } from '@/theme/tokens';
 
 import { FailureCard } from './failure-card';
 import { JobMenu } from './job-menu';
+import { OfflineBanner } from './offline-banner';
 import { useFileReuse } from './use-file-reuse';
 
 function OutcomeArtwork({ job }: { job: Job }): ReactElement {
@@ -65,7 +64,7 @@ function FailureFooter({ job }: { job: Job }): ReactElement {
   const hasItemButtons = errorCodes.length > 1 && !isCombinedPdf(job);
   return (
     <>
-      {!isConnected && <Banner icon={WifiOff} title={t('common.noConnection')} />}
+      <OfflineBanner />
       <Button
         label={hasItemButtons ? t('result.retryAll') : t('common.retry')}
         icon={RotateCw}
@@ -115,7 +114,7 @@ export function EmptyResult({ job }: { job: Job }): ReactElement {
     >
       <EmptyState
         artwork={<OutcomeArtwork job={job} />}
-        title={isCancelled ? t('result.cancelledTitle') : t('result.failedTitle')}
+        title={isCancelled ? t('history.cancelled') : t('result.failedTitle')}
         description={
           isCancelled
             ? t('result.cancelledDescription')

@@ -22,7 +22,7 @@ export function FailureCard({ job }: { job: Job }): ReactElement {
   const isConnected = useIsConnected();
   const failedItems = getFailedItems(job);
   const reasons = [...new Set(failedItems.map((item) => getErrorMessage(t, item.errorCode)))];
-  const canRetryItems = job.state !== 'cancelled' && !isCombinedPdf(job);
+  const canRetryItems = !isCombinedPdf(job);
   const retryProps = { icon: RotateCw, variant: 'secondary', size: 'small', isDisabled: !isConnected } as const;
 
   return (

@@ -43,8 +43,8 @@ export function JobMenu({ jobId, renderActions }: JobMenuProps): ReactElement {
         <Button label={t('result.deleteJob')} icon={Trash} variant="danger" onPress={() => setOpenSheet('delete')} />
       </Sheet>
       <ConfirmSheet
-        title={t('result.deleteTitle')}
-        description={t('result.deleteDescription')}
+        title={t('history.deleteTitle')}
+        description={t('history.deleteDescription')}
         confirmLabel={t('common.delete')}
         isOpen={openSheet === 'delete'}
         onConfirm={deleteJob}

@@ -1,4 +1,5 @@
 import type { Notice } from '@pixmill/contract/tasks';
+import { computeUnitCost } from '@pixmill/contract/tools';
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
@@ -24,18 +25,20 @@ export function OutputNotices({ job, item }: { job: Job; item: JobItem }): React
     .filter((notice) => notice !== 'location_removed')
     .filter((notice) => notice !== 'low_quality' || !allNotices.includes('target_not_met'));
 
+  const affectedInputs = job.items
+    .filter((candidate) => canReduceDimensions(job, candidate))
+    .flatMap(({ input }) => input ?? []);
+
   /** Compresses every affected file of the job again, as a new job. */
   function reduceDimensions(): void {
     if (job.tool !== 'compress') return;
-    const inputs = job.items
-      .filter((candidate) => canReduceDimensions(job, candidate))
-      .flatMap(({ input }) => input ?? []);
-    void submitJob({ tool: 'compress', options: { ...job.options, allowDownscale: true } }, inputs);
+    void submitJob({ tool: 'compress', options: { ...job.options, allowDownscale: true } }, affectedInputs);
   }
 
+  const cost = t('common.unitCount', { count: computeUnitCost('compress', affectedInputs.length) });
   const reduceAction =
     isConnected && canReduceDimensions(job, item)
-      ? { label: t('notices.reduceDimensions'), onPress: reduceDimensions }
+      ? { label: `${t('notices.reduceDimensions')} · ${cost}`, onPress: reduceDimensions }
       : undefined;
   return (
     <>

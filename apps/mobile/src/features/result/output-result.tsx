@@ -8,15 +8,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Screen } from '@/components/layout/screen';
 import { ActionTile, ActionTileRow } from '@/components/ui/action-tile';
-import {
-  getFailedItems,
-  getOutputs,
-  isCombinedPdf,
-  type Job,
-  type JobItem,
-  type JobOutput,
-  sumJobSizes,
-} from '@/features/jobs/job';
+import { getOutputs, isCombinedPdf, type Job, type JobItem, type JobOutput, sumJobSizes } from '@/features/jobs/job';
 import { JobBackdrop } from '@/features/jobs/job-backdrop';
 import type { InputFile } from '@/features/picker/input-file';
 import { ChooseToolSheet } from '@/features/tool-screen/choose-tool-sheet';
@@ -25,6 +17,7 @@ import { useFormatters } from '@/i18n/use-formatters';
 import { ExportFooter } from './export-footer';
 import { FailureCard } from './failure-card';
 import { JobMenu } from './job-menu';
+import { OfflineBanner } from './offline-banner';
 import { canEdit, canSaveToPhotos } from './output-formats';
 import { OutputNotices } from './output-notices';
 import { OutputPreview } from './output-preview';
@@ -36,7 +29,7 @@ import { useFileReuse } from './use-file-reuse';
 import { useOutputExport } from './use-output-export';
 
 /** The preview's largest share of a phone's height, chosen so that the cards below it need no scrolling. */
-const PREVIEW_HEIGHT_RATIOS = { single: 0.39, batch: 0.31, withFailures: 0.22 };
+const PREVIEW_HEIGHT_RATIOS = { single: 0.39, batch: 0.31, withFailures: 0.28 };
 
 function useSubtitle(job: Job): string {
   const { t } = useTranslation();
@@ -69,7 +62,7 @@ export function OutputResult({ job, item, output, onSelectItem }: OutputResultPr
   const [toolChoice, setToolChoice] = useState({ isOpen: false, inputs: [] as InputFile[] });
   const outputs = getOutputs(job);
   const isBatch = outputs.length > 1;
-  const hasFailures = getFailedItems(job).length > 0;
+  const hasFailures = job.state === 'partial';
 
   async function chooseTool(chosenOutputs: JobOutput[]): Promise<void> {
     const inputs = await copyAsInputs(chosenOutputs);
@@ -89,7 +82,7 @@ export function OutputResult({ job, item, output, onSelectItem }: OutputResultPr
 
   return (
     <Screen
-      title={job.state === 'cancelled' ? t('result.cancelledTitle') : t(`result.titles.${job.tool}`)}
+      title={job.state === 'cancelled' ? t('history.cancelled') : t(`result.titles.${job.tool}`)}
       subtitle={subtitle}
       actions={<JobMenu jobId={job.id} renderActions={isBatch ? renderSingleActions : undefined} />}
       backdrop={<JobBackdrop thumbnailPath={item.thumbnailPath} />}
@@ -113,6 +106,7 @@ export function OutputResult({ job, item, output, onSelectItem }: OutputResultPr
       }
       footer={<ExportFooter outputs={outputs} selectedOutput={output} outputExport={outputExport} />}
     >
+      {hasFailures && <OfflineBanner />}
       {hasFailures && <FailureCard job={job} />}
       <OutputNotices job={job} item={item} />
       {(job.tool === 'ai_edit' || job.tool === 'text_to_image') && <PromptCard job={job} prompt={job.options.prompt} />}

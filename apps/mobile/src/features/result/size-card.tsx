@@ -26,7 +26,7 @@ export function SizeCard({ job, item, output }: SizeCardProps): ReactElement {
   const dimensions = output.format === 'pdf' ? undefined : getDimensions(output);
   const details = [
     output.format.toUpperCase(),
-    isCombinedPdf(job) && t('result.pageCount', { count: job.items.length }),
+    isCombinedPdf(job) && t('history.pageCount', { count: job.items.length }),
     dimensions && formatDimensions(dimensions),
     output.notices.includes('location_removed') && t('notices.locationRemoved'),
   ].filter(Boolean);
