@@ -1,5 +1,5 @@
 import { openClient } from '@pixmill/server/database/open-client';
-import { StartupError } from '@pixmill/server/startup-error';
+import { createStartupError, StartupError } from '@pixmill/server/startup-error';
 import pg from 'pg';
 
 const DEFAULT_DATABASE_URL = 'postgres://pixmill:pixmill@127.0.0.1:5432/pixmill';
@@ -23,9 +23,7 @@ export async function runAdminStatement(databaseUrl: string, statement: string):
   try {
     await client.query(statement);
   } catch (error) {
-    if (!(error instanceof pg.DatabaseError)) throw error;
-    const message = `PostgreSQL refused "${statement}" (${error.message}). The role of DATABASE_URL needs CREATEDB.`;
-    throw new StartupError(message, { cause: error });
+    throw createStartupError(`Cannot run "${statement}"`, error, 'The role of DATABASE_URL needs CREATEDB');
   } finally {
     await client.end();
   }

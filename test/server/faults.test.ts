@@ -2,13 +2,13 @@ import { mkdir, utimes, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import { createLogger } from '@pixmill/server/logger';
-import { createDiskStorage } from '@pixmill/server/storage/disk-storage';
-import type { Storage } from '@pixmill/server/storage/storage';
 import { afterEach, beforeEach, describe, expect, it, onTestFinished } from 'vitest';
 
 import { type ApiClient, createApiClient } from '../support/api-client';
 import { startDatabaseProxy } from '../support/database-proxy';
+import { createFullDiskStorage } from '../support/full-disk-storage';
 import { CONVERT_TO_JPG, createPng } from '../support/sample-images';
+import { STORAGE_TARGETS } from '../support/storage-targets';
 import { createTestDeployment, type TestDeployment, type TestServerOptions } from '../support/test-server';
 import { createToolGate, type ToolGate } from '../support/tool-gate';
 import { waitUntil } from '../support/wait-until';
@@ -83,12 +83,7 @@ describe('a full disk', () => {
 
   beforeEach(async () => {
     isFull = false;
-    const diskStorage = await createDiskStorage(deployment.storageDirectory);
-    const noSpaceError = Object.assign(new Error('ENOSPC: no space left on device'), { code: 'ENOSPC' });
-    const storage: Storage = {
-      ...diskStorage,
-      saveFile: (key, localPath) => (isFull ? Promise.reject(noSpaceError) : diskStorage.saveFile(key, localPath)),
-    };
+    const storage = await createFullDiskStorage(deployment.storageDirectory, () => isFull);
     client = await connectClient({ storage });
   });
 
@@ -123,16 +118,21 @@ it('fails and refunds a task that exceeds its time limit', async () => {
   expect((await client.getQuota()).usedToday).toBe(0);
 });
 
-it('is unhealthy without a worker, and runs the queued tasks once there is one', async () => {
-  const client = await connectClient({ worker: false });
-  const taskId = await client.submitTask(png, CONVERT_TO_JPG);
-  expect(await getHealthStatus(client)).toBe(503);
+it.each(STORAGE_TARGETS)(
+  'is unhealthy until a worker starts, which then reads the upload from $name',
+  async (target) => {
+    const storage = await target.createStorage(deployment.storageDirectory);
+    const client = await connectClient({ storage, worker: false });
+    const taskId = await client.submitTask(png, CONVERT_TO_JPG);
+    expect(await getHealthStatus(client)).toBe(503);
 
-  await deployment.startServer();
+    await deployment.startServer({ storage });
 
-  expect(await getHealthStatus(client)).toBe(200);
-  expect((await client.waitForTask(taskId)).state).toBe('done');
-});
+    expect(await getHealthStatus(client)).toBe(200);
+    const output = await client.downloadOutput(await client.waitForTask(taskId));
+    expect(output.toString('hex', 0, 3)).toBe('ffd8ff');
+  },
+);
 
 it('hands the running task of a stopping worker to another, charged once', async () => {
   const client = await connectClient({ worker: false });

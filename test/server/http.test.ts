@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
-import { type ClientRequest, type IncomingMessage, request as createRequest } from 'node:http';
+import type { ClientRequest, IncomingMessage } from 'node:http';
 import { Readable } from 'node:stream';
 import { json } from 'node:stream/consumers';
 
@@ -9,12 +9,12 @@ import { sql } from 'drizzle-orm';
 import { afterAll, beforeAll, beforeEach, describe, expect, it } from 'vitest';
 
 import { type ApiClient, checkStatus, createApiClient } from '../support/api-client';
+import { CLOSING_BOUNDARY, openUpload } from '../support/open-upload';
 import { CONVERT_TO_JPG, createPng, createTruncatedJpeg } from '../support/sample-images';
 import { startTestServer, type TestServer } from '../support/test-server';
 import { waitUntil } from '../support/wait-until';
 
 const png = await createPng();
-const PART_HEADER = '--boundary\r\nContent-Disposition: form-data; name="file"; filename="photo.png"\r\n\r\n';
 const logLines: string[] = [];
 const logger = createLogger('debug', { write: (line) => logLines.push(line) });
 let server: TestServer;
@@ -28,17 +28,6 @@ beforeEach(() => {
 });
 afterAll(() => server.stop());
 
-/** Sends the headers of an upload and of its file part. */
-function openUpload(headers: Record<string, number> = {}): ClientRequest {
-  const request = createRequest(`${server.url}/uploads`, {
-    method: 'POST',
-    headers: { 'x-install-id': client.installId, 'content-type': 'multipart/form-data; boundary=boundary', ...headers },
-  });
-  request.on('error', () => undefined);
-  request.write(PART_HEADER);
-  return request;
-}
-
 async function readResponse(request: ClientRequest): Promise<object> {
   const [response] = (await once(request, 'response')) as [IncomingMessage];
   const body = (await json(response)) as object;
@@ -49,7 +38,7 @@ async function readResponse(request: ClientRequest): Promise<object> {
 // These come first: they expect that the server stores no file at all.
 describe('a refused upload leaves no file', () => {
   it('when the client disconnects in the middle of the file', async () => {
-    const request = openUpload();
+    const request = openUpload(server.url);
     request.write(png);
     await waitUntil(async () => (await server.listFiles()).length === 1);
 
@@ -59,7 +48,10 @@ describe('a refused upload leaves no file', () => {
   });
 
   it('when the body ends without its closing boundary', async () => {
-    expect(await readResponse(openUpload().end(png))).toMatchObject({ status: 400, errorCode: 'INVALID_REQUEST' });
+    expect(await readResponse(openUpload(server.url).end(png))).toMatchObject({
+      status: 400,
+      errorCode: 'INVALID_REQUEST',
+    });
     expect(await server.listFiles()).toEqual([]);
   });
 
@@ -73,16 +65,16 @@ describe('a refused upload leaves no file', () => {
   });
 
   it('when Content-Length exceeds the limit', async () => {
-    const request = openUpload({ 'content-length': 300_000_000 });
+    const request = openUpload(server.url, { 'content-length': 300_000_000 });
 
     expect(await readResponse(request)).toMatchObject({ status: 413, errorCode: 'FILE_TOO_LARGE' });
     expect(await server.listFiles()).toEqual([]);
   });
 
   it.each([100, 200])('when an image without Content-Length exceeds %i MB', async (megabyteCount) => {
-    const request = openUpload();
+    const request = openUpload(server.url);
     const padding = Array<Buffer>(megabyteCount).fill(Buffer.alloc(1_000_000));
-    Readable.from([png, ...padding, '\r\n--boundary--\r\n']).pipe(request);
+    Readable.from([png, ...padding, CLOSING_BOUNDARY]).pipe(request);
 
     expect(await readResponse(request)).toMatchObject({ status: 413, errorCode: 'FILE_TOO_LARGE' });
     expect(await server.listFiles()).toEqual([]);

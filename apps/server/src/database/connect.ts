@@ -1,4 +1,4 @@
-import { sql } from 'drizzle-orm';
+import { type SQL, sql } from 'drizzle-orm';
 import { drizzle, type NodePgDatabase, type NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
 import type { PgDatabase } from 'drizzle-orm/pg-core';
 import pg from 'pg';
@@ -8,17 +8,21 @@ export type Database = NodePgDatabase & { $client: pg.Pool };
 /** A database or an open transaction. */
 export type Queryable = PgDatabase<NodePgQueryResultHKT>;
 
-export const CONNECTION_TIMEOUT_MS = 10_000;
+/** TCP keep-alive detects a database host that vanished without closing its connections. */
+export const CONNECTION_OPTIONS = {
+  connectionTimeoutMillis: 10_000,
+  keepAlive: true,
+  keepAliveInitialDelayMillis: 10_000,
+};
 
 /** Returns a database on a new pool of at most `maxConnectionCount` connections. `$client.end()` closes it. */
 export function connectDatabase(databaseUrl: string, maxConnectionCount: number, logger: Logger): Database {
   const pool = new pg.Pool({
+    ...CONNECTION_OPTIONS,
     connectionString: databaseUrl,
     max: maxConnectionCount,
     // A new connection costs about 10 ms and has to prepare its statements again.
     idleTimeoutMillis: 300_000,
-    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
-    keepAlive: true,
   });
   // An 'error' event without a listener ends the process. pg also rejects the affected query and drops the connection.
   pool.on('error', (error) => logger.warn({ err: error }, 'idle database connection failed'));
@@ -47,4 +51,12 @@ export async function runTransaction<Result>(
 /** Waits for the advisory lock `name` and holds it until `transaction` ends. */
 export async function acquireLock(transaction: Queryable, name: string): Promise<void> {
   await transaction.execute(sql`select pg_advisory_xact_lock(hashtextextended(${name}, 0))`);
+}
+
+/**
+ * For a RETURNING clause: commits without waiting for the disk, which saves 1 to 3 ms. A crash of PostgreSQL within the
+ * next second can undo the change, so it is only for changes whose loss is harmless.
+ */
+export function commitAsynchronously(): SQL {
+  return sql`set_config('synchronous_commit', 'off', true)`;
 }

@@ -1,15 +1,11 @@
 import pg from 'pg';
 
 import { StartupError } from '../startup-error';
-import { CONNECTION_TIMEOUT_MS } from './connect';
+import { CONNECTION_OPTIONS } from './connect';
 
 /** Returns a connected client outside any pool. Throws a `StartupError` whose `cause` is the connection error. */
 export async function openClient(databaseUrl: string): Promise<pg.Client> {
-  const client = new pg.Client({
-    connectionString: databaseUrl,
-    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
-    keepAlive: true,
-  });
+  const client = new pg.Client({ ...CONNECTION_OPTIONS, connectionString: databaseUrl });
   // An 'error' event without a listener ends the process. pg also rejects the affected query and emits 'end'.
   client.on('error', () => undefined);
   try {

@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import type { Server } from 'node:http';
 
-import { StartupError } from '../startup-error';
+import { createStartupError } from '../startup-error';
 
 export interface ListenAddress {
   host: string;
@@ -16,10 +16,7 @@ export async function listen(server: Server, { host, port }: ListenAddress): Pro
   try {
     await once(server.listen(port, host), 'listening');
   } catch (error) {
-    const reason = error instanceof Error ? error.message : String(error);
-    throw new StartupError(`Cannot listen on port ${port} (${reason}). Free the port or set another.`, {
-      cause: error,
-    });
+    throw createStartupError(`Cannot listen on port ${port}`, error, 'Free the port or set another');
   }
   const address = server.address();
   if (address === null || typeof address === 'string') throw new Error(`${host}:${port} is not a TCP address`);

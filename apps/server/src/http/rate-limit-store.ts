@@ -2,7 +2,7 @@ import type { FastifyRateLimitStore, FastifyRateLimitStoreCtor } from '@fastify/
 import { lte, sql } from 'drizzle-orm';
 
 import type { Clock } from '../clock';
-import type { Database } from '../database/connect';
+import { commitAsynchronously, type Database } from '../database/connect';
 import { rateLimits } from './schema';
 
 interface Counter {
@@ -23,7 +23,11 @@ async function incrementCounter(database: Database, key: string, windowMs: numbe
         expiresAt: sql`case when ${isExpired} then excluded.expires_at else ${rateLimits.expiresAt} end`,
       },
     })
-    .returning();
+    .returning({
+      requestCount: rateLimits.requestCount,
+      expiresAt: rateLimits.expiresAt,
+      commit: commitAsynchronously(),
+    });
   if (!row) throw new Error('the rate limit upsert returned no row');
   return { current: row.requestCount, ttl: row.expiresAt.getTime() - now.getTime() };
 }

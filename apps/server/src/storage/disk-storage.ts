@@ -1,6 +1,7 @@
-import { access, mkdir, open, opendir, rename, rm, stat } from 'node:fs/promises';
+import { access, constants, mkdir, open, opendir, rename, rm, stat } from 'node:fs/promises';
 import path from 'node:path';
 
+import { createStartupError } from '../startup-error';
 import { MissingFileError, type Storage, type StoredFile } from './storage';
 
 /** Node's default of 64 KiB costs one thread pool round trip per chunk, which competes with the codecs. */
@@ -27,7 +28,12 @@ export async function* listDirectory(directory: string): AsyncIterable<StoredFil
 /** Creates and returns the subdirectory `name`, which only the server's user can read. */
 export async function createPrivateDirectory(parentDirectory: string, name: string): Promise<string> {
   const directory = path.resolve(parentDirectory, name);
-  await mkdir(directory, { recursive: true, mode: 0o700 });
+  try {
+    await mkdir(directory, { recursive: true, mode: 0o700 });
+    await access(directory, constants.W_OK);
+  } catch (error) {
+    throw createStartupError(`Cannot write to ${directory}`, error, 'Set STORAGE_DIRECTORY to a writable directory');
+  }
   return directory;
 }
 

@@ -4,9 +4,17 @@ import path from 'node:path';
 import { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 
-import { DeleteObjectCommand, GetObjectCommand, NoSuchKey, paginateListObjectsV2, S3Client } from '@aws-sdk/client-s3';
+import {
+  DeleteObjectCommand,
+  GetObjectCommand,
+  ListObjectsV2Command,
+  NoSuchKey,
+  paginateListObjectsV2,
+  S3Client,
+} from '@aws-sdk/client-s3';
 import { Upload } from '@aws-sdk/lib-storage';
 
+import { createStartupError } from '../startup-error';
 import { createPrivateDirectory, STREAM_CHUNK_BYTES } from './disk-storage';
 import { MissingFileError, type Storage } from './storage';
 
@@ -51,6 +59,11 @@ export function createS3Client({
 /** `storageDirectory` holds only temporary files. */
 export async function createS3Storage(settings: S3Settings, storageDirectory: string): Promise<Storage> {
   const client = createS3Client(settings);
+  const listing = { Bucket: settings.bucket, Prefix: KEY_PREFIX };
+  await client.send(new ListObjectsV2Command({ ...listing, MaxKeys: 1 })).catch((error: unknown) => {
+    throw createStartupError(`Cannot list the bucket ${settings.bucket}`, error, 'Check the S3_* variables');
+  });
+
   const getLocation = (key: string): { Bucket: string; Key: string } => ({
     Bucket: settings.bucket,
     Key: KEY_PREFIX + key,
@@ -87,7 +100,7 @@ export async function createS3Storage(settings: S3Settings, storageDirectory: st
       await Promise.all(keys.map((key) => client.send(new DeleteObjectCommand(getLocation(key)))));
     },
     async *listFiles() {
-      for await (const page of paginateListObjectsV2({ client }, { Bucket: settings.bucket, Prefix: KEY_PREFIX })) {
+      for await (const page of paginateListObjectsV2({ client }, { ...listing })) {
         for (const { Key: objectKey, LastModified: modifiedAt } of page.Contents ?? []) {
           if (objectKey && modifiedAt) yield { key: objectKey.slice(KEY_PREFIX.length), modifiedAt };
         }

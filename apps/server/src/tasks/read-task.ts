@@ -3,7 +3,7 @@ import type { Readable } from 'node:stream';
 import type { TaskOutput, TaskStatus } from '@pixmill/contract/tasks';
 import { and, eq } from 'drizzle-orm';
 
-import type { Database } from '../database/connect';
+import { commitAsynchronously, type Database } from '../database/connect';
 import { ApiError } from '../http/api-error';
 import type { ServerContext } from '../server-context';
 import { MissingFileError } from '../storage/storage';
@@ -61,7 +61,7 @@ export async function openTaskOutput(
     .update(tasks)
     .set({ isOutputRequested: true })
     .where(and(matchTask(reference), eq(tasks.state, 'done')))
-    .returning({ runId: tasks.runId, output: tasks.output });
+    .returning({ runId: tasks.runId, output: tasks.output, commit: commitAsynchronously() });
   if (!task?.runId || !task.output) throw createNoOutputError();
 
   try {

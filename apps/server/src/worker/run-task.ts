@@ -101,8 +101,11 @@ async function recordSuccess(context: WorkerContext, run: Run, output: TaskOutpu
 async function recordError(context: WorkerContext, run: Run, error: unknown, abortCause?: AbortCause): Promise<void> {
   const { database, logger, metrics } = context;
   const { runId, taskId, request } = run;
-  if (abortCause === 'cancelled') return logger.info({ taskId, tool: request.tool }, 'task cancelled');
-  if (abortCause === 'shutdown') return releaseRun(database, runId);
+  if (abortCause === 'cancelled' || abortCause === 'shutdown') {
+    logger.info({ taskId, tool: request.tool, abortCause }, 'task aborted');
+    // Does nothing for a deleted task. It covers a restarted one that a late event of its failed run has aborted.
+    return releaseRun(database, runId);
+  }
 
   const failure: Failure = abortCause === 'timeout' ? { errorCode: 'TIMEOUT' } : describeFailure(run, error);
   await retryQuery(context, () => runTransaction(database, (transaction) => failRun(transaction, runId, failure)));

@@ -1,9 +1,9 @@
 import type { TaskErrorCode } from '@pixmill/contract/errors';
 import type { ToolRequest } from '@pixmill/contract/options';
 import type { TaskOutput } from '@pixmill/contract/tasks';
-import { and, eq, inArray, type SQL, sql } from 'drizzle-orm';
+import { and, eq, inArray, ne, type SQL, sql } from 'drizzle-orm';
 
-import { type Database, type Queryable, runTransaction } from '../database/connect';
+import { commitAsynchronously, type Database, type Queryable, runTransaction } from '../database/connect';
 import { refundTasks } from '../quota/ledger';
 import { enqueueTask } from '../tasks/enqueue-task';
 import { PRIORITIES } from '../tasks/placement';
@@ -36,7 +36,7 @@ export async function beginRun(database: Database, runId: string): Promise<Run |
     .update(tasks)
     .set({ state: 'processing', leaseRenewedAt: sql`now()` })
     .where(matchActiveRun(runId))
-    .returning({ taskId: tasks.id, request: tasks.request });
+    .returning({ taskId: tasks.id, request: tasks.request, commit: commitAsynchronously() });
   return task?.request ? { runId, taskId: task.taskId, request: task.request } : undefined;
 }
 
@@ -63,7 +63,7 @@ export async function completeRun(database: Database, runId: string, output: Tas
   const rows = await database
     .update(tasks)
     .set({ state: 'done', progress: 1, output })
-    .where(and(eq(tasks.runId, runId), inArray(tasks.state, ['processing', 'done'])))
+    .where(and(eq(tasks.runId, runId), ne(tasks.state, 'failed')))
     .returning({ notification: notifyTaskEnded() });
   return rows.length > 0;
 }
