@@ -96,7 +96,7 @@ export function AccountScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  columns: { flexDirection: 'row', alignItems: 'flex-start' },
+  columns: { flexDirection: 'row' },
   column: { gap: SPACING.md },
   sideBySideColumn: { flex: 1 },
 });

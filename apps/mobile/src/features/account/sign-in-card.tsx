@@ -45,7 +45,7 @@ export function SignInCard({ actions, isOnline, notice }: SignInCardProps): Reac
 }
 
 const styles = StyleSheet.create({
-  card: { gap: SPACING.lg },
+  card: { flexGrow: 1, justifyContent: 'space-between', gap: SPACING.lg },
   introduction: { alignItems: 'center', gap: SPACING.xs, paddingTop: SPACING.sm },
   title: { alignSelf: 'stretch', marginTop: SPACING.sm },
   description: { width: '100%', maxWidth: 300 },

@@ -5,19 +5,22 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
+import { Text } from '@/components/ui/text';
 import type { AccountActions } from '@/features/account/use-account-actions';
+import { isolateText } from '@/i18n/formatters';
+import type { Plan } from '@/services/billing-service';
 import { SPACING } from '@/theme/tokens';
 
 interface OfferFooterProps {
   actions: AccountActions;
   /** Undefined until the plans have loaded. */
-  planId: string | undefined;
+  plan: Plan | undefined;
   isOnSale: boolean;
   isSignedIn: boolean;
   isOnline: boolean;
 }
 
-export function OfferFooter({ actions, planId, isOnSale, isSignedIn, isOnline }: OfferFooterProps): ReactElement {
+export function OfferFooter({ actions, plan, isOnSale, isSignedIn, isOnline }: OfferFooterProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { runAction, pendingType } = actions;
@@ -37,12 +40,17 @@ export function OfferFooter({ actions, planId, isOnSale, isSignedIn, isOnline }:
   }
   return (
     <View>
+      {plan && (
+        <Text variant="caption" color="textSecondary" isCentered style={styles.terms}>
+          {t(`paywall.terms.${plan.period}`, { price: isolateText(plan.priceText) })}
+        </Text>
+      )}
       <Button
         label={t(isSignedIn ? 'account.subscribe' : 'paywall.signInAndSubscribe')}
         // A purchase that the server cannot confirm would take the money and raise no limit.
-        isDisabled={!isOnline || planId === undefined}
+        isDisabled={!isOnline || plan === undefined}
         isLoading={pendingType === 'purchase'}
-        onPress={() => planId && runAction({ type: 'purchase', planId })}
+        onPress={() => plan && runAction({ type: 'purchase', planId: plan.id })}
       />
       <View style={styles.links}>
         <Button
@@ -61,6 +69,7 @@ export function OfferFooter({ actions, planId, isOnSale, isSignedIn, isOnline }:
 }
 
 const styles = StyleSheet.create({
+  terms: { paddingBottom: SPACING.sm },
   links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', paddingTop: SPACING.xs },
   link: { maxWidth: '100%', paddingHorizontal: SPACING.md },
 });

@@ -56,7 +56,7 @@ export function Offer({ quota, reset, reason, isSignedIn, actions }: OfferProps)
         <>
           <ServerStatusBanner />
           {actions.outcome && <OutcomeBanner outcome={actions.outcome} />}
-          <OfferFooter planId={selectedPlan?.id} {...{ actions, isOnSale, isSignedIn, isOnline }} />
+          <OfferFooter plan={selectedPlan} {...{ actions, isOnSale, isSignedIn, isOnline }} />
         </>
       }
     >

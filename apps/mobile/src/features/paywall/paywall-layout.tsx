@@ -14,7 +14,9 @@ import { createThemedStyles } from '@/theme/theme';
 import { SIZES, SPACING } from '@/theme/tokens';
 
 /** Below this window height, in points divided by the font scale, a pinned footer would cover most of the content. */
-const MIN_PINNED_FOOTER_HEIGHT = 560;
+const MIN_PINNED_FOOTER_HEIGHT = 660;
+const TWO_COLUMN_WINDOW_WIDTH = 1000;
+const COLUMN_WIDTH = 480;
 
 interface PaywallLayoutProps {
   title: string;
@@ -37,8 +39,9 @@ export function PaywallLayout({
   const styles = useStyles();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
-  const { height, fontScale } = useWindowDimensions();
+  const { width, height, fontScale } = useWindowDimensions();
   const isTablet = useIsTablet();
+  const hasTwoColumns = isTablet && width >= TWO_COLUMN_WINDOW_WIDTH;
   const isIllustrated = hasArtwork || isTablet;
   const isFooterPinned = !isTablet && height / fontScale >= MIN_PINNED_FOOTER_HEIGHT;
   const description = sentences.filter(Boolean).join('\n');
@@ -51,22 +54,25 @@ export function PaywallLayout({
       <View style={styles.header}>
         <IconButton icon={X} label={t('common.close')} onPress={() => navigation.goBack()} />
       </View>
-      <ScrollView showsVerticalScrollIndicator={false} contentContainerStyle={isTablet && styles.centered}>
-        <View style={[styles.column, styles.content]}>
-          <View style={[styles.introduction, isIllustrated && styles.illustratedIntroduction]}>
-            {isIllustrated && <PhotoStackArtwork kind="images" height={120} />}
-            <Text role="heading" variant="pageTitle" isCentered={isIllustrated}>
-              {title}
+      <ScrollView
+        showsVerticalScrollIndicator={false}
+        contentContainerStyle={[isTablet && styles.centered, hasTwoColumns && styles.columns]}
+      >
+        <View style={[styles.column, styles.introduction, isIllustrated && styles.illustratedIntroduction]}>
+          {isIllustrated && <PhotoStackArtwork kind="images" height={hasTwoColumns ? 180 : 120} />}
+          <Text role="heading" variant="pageTitle" isCentered={isIllustrated}>
+            {title}
+          </Text>
+          {description !== '' && (
+            <Text color="textSecondary" isCentered={isIllustrated}>
+              {description}
             </Text>
-            {description !== '' && (
-              <Text color="textSecondary" isCentered={isIllustrated}>
-                {description}
-              </Text>
-            )}
-          </View>
-          {children}
+          )}
         </View>
-        {!isFooterPinned && footerView}
+        <View style={styles.column}>
+          <View style={styles.content}>{children}</View>
+          {!isFooterPinned && footerView}
+        </View>
       </ScrollView>
       {isFooterPinned && footerView}
     </View>
@@ -77,9 +83,10 @@ const useStyles = createThemedStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   header: { alignItems: 'flex-end', paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
   centered: { flexGrow: 1, justifyContent: 'center', paddingBottom: SIZES.roundButton },
-  column: { alignSelf: 'center', width: '100%', maxWidth: SIZES.sheetWidth, paddingHorizontal: SPACING.lg },
-  content: { gap: SPACING.md, paddingBottom: SPACING.md },
-  introduction: { gap: SPACING.sm, padding: SPACING.xs },
-  illustratedIntroduction: { alignItems: 'center', paddingBottom: SPACING.md },
-  footer: { gap: SPACING.sm, paddingTop: SPACING.sm },
+  column: { alignSelf: 'center', width: '100%', maxWidth: COLUMN_WIDTH },
+  columns: { flexDirection: 'row', alignItems: 'center' },
+  content: { gap: SPACING.md, padding: SPACING.lg, paddingBottom: SPACING.md },
+  introduction: { gap: SPACING.sm, paddingHorizontal: SPACING.lg + SPACING.xs },
+  illustratedIntroduction: { alignItems: 'center', paddingBottom: SPACING.sm },
+  footer: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm },
 }));

@@ -3,12 +3,14 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { noStoreBillingService } from '@/native/billing-service';
 
 import { type AppContext, renderApp } from '../../../../../test/app/render-app';
+import { getFixturePath } from '../../../../../test/fixtures/fixture-paths';
+import { STAND_IN_ACCESS_TOKEN } from '../../../../../test/stand-in/start-stand-in';
 
 async function renderPaywall(prepare?: (context: AppContext) => unknown): Promise<AppContext> {
   const context = await renderApp({ prepare });
   fireEvent.press(screen.getByRole('tab', { name: 'Account' }));
   fireEvent.press(await screen.findByRole('button', { name: 'Subscribe' }));
-  await screen.findByText(/Units reset at|New units at/);
+  await screen.findByText(/Units reset at|Next reset/);
   return context;
 }
 
@@ -69,4 +71,23 @@ it('disables the purchase while offline', async () => {
   act(() => services.device.setConnected(false));
 
   expect(screen.getByRole('button', { name: 'Sign in and subscribe' })).toBeDisabled();
+});
+
+it('shows a subscriber who has run out the reset time and no offer', async () => {
+  const { services } = await renderApp({
+    toolId: 'convert',
+    async prepare({ services: { secureStorage }, standIn: { tasks } }) {
+      await secureStorage.setItem('access-token', STAND_IN_ACCESS_TOKEN);
+      const getQuota = tasks.getQuota.bind(tasks);
+      tasks.getQuota = (caller) => ({ ...getQuota(caller), tier: 'subscriber', dailyLimit: 1000, usedToday: 1000 });
+    },
+  });
+  services.picker.selectNext([getFixturePath('quadrants.png')]);
+  fireEvent.press(await screen.findByRole('button', { name: 'Photos' }));
+
+  fireEvent.press(await screen.findByRole('button', { name: /^Convert to JPG/, disabled: false }));
+
+  expect(await screen.findByText('Next reset')).toBeOnTheScreen();
+  expect(screen.getByText('0 of 1,000')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /subscribe/i })).toBeNull();
 });

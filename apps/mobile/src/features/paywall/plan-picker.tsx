@@ -27,37 +27,32 @@ export function PlanPicker({ plans, selectedPlan, onSelect }: PlanPickerProps): 
   const styles = useStyles();
   const selectPlan = useSelectionHandler(onSelect);
   return (
-    <View style={styles.picker}>
-      <View role="radiogroup" aria-label={t('paywall.plans')} style={styles.plans}>
-        {plans.map((plan) => {
-          const saving = computeSaving(plan, plans);
-          const isSelected = plan.id === selectedPlan.id;
-          return (
-            <Touchable
-              key={plan.id}
-              role="radio"
-              aria-checked={isSelected}
-              onPress={() => selectPlan(plan.id)}
-              style={[styles.plan, isSelected && styles.selectedPlan]}
-            >
-              <View style={styles.labels}>
-                <Text variant="label" color="textSecondary">
-                  {t(`paywall.periods.${plan.period}`)}
+    <View role="radiogroup" aria-label={t('paywall.plans')} style={styles.plans}>
+      {plans.map((plan) => {
+        const saving = computeSaving(plan, plans);
+        const isSelected = plan.id === selectedPlan.id;
+        return (
+          <Touchable
+            key={plan.id}
+            role="radio"
+            aria-checked={isSelected}
+            onPress={() => selectPlan(plan.id)}
+            style={[styles.plan, isSelected && styles.selectedPlan]}
+          >
+            <View style={styles.labels}>
+              <Text variant="label" color="textSecondary">
+                {t(`paywall.periods.${plan.period}`)}
+              </Text>
+              {saving !== undefined && (
+                <Text variant="caption" weight="600" color="success">
+                  {t('paywall.saving', { percent: formatPercent(saving) })}
                 </Text>
-                {saving !== undefined && (
-                  <Text variant="caption" weight="600" color="success">
-                    {t('paywall.saving', { percent: formatPercent(saving) })}
-                  </Text>
-                )}
-              </View>
-              <Text variant="title">{isolateText(plan.priceText)}</Text>
-            </Touchable>
-          );
-        })}
-      </View>
-      <Text variant="caption" color="textSecondary" isCentered>
-        {t(`paywall.terms.${selectedPlan.period}`, { price: isolateText(selectedPlan.priceText) })}
-      </Text>
+              )}
+            </View>
+            <Text variant="title">{isolateText(plan.priceText)}</Text>
+          </Touchable>
+        );
+      })}
     </View>
   );
 }
@@ -79,7 +74,6 @@ export function PlanPickerSkeleton(): ReactElement {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  picker: { gap: SPACING.md },
   plans: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm + 2 },
   plan: {
     flexGrow: 1,

@@ -21,7 +21,7 @@ export function ResetCard({ reset }: { reset: QuotaReset }): ReactElement {
       <Metric
         label={t('paywall.resetLabel')}
         value={reset.time}
-        detail={t('paywall.resetCountdown', { duration: reset.duration })}
+        unit={t('paywall.resetCountdown', { duration: reset.duration })}
         style={styles.metric}
       />
     </Card>
