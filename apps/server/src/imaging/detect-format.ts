@@ -6,7 +6,9 @@ import { assertValidFile, runParser, TaskError } from './task-error';
 
 /** Long enough for the comments and the DOCTYPE that drawing programs put before `<svg`. */
 const HEAD_BYTES = 16_384;
-const SVG_START = /^\uFEFF?\s*<(?:[?!][\s\S]*<)?(?:\w+:)?svg[\s>]/;
+/** The first start tag. Declarations and processing instructions start with `<!` and `<?`. */
+const ROOT_ELEMENT = /^\s*(?:<[?!][^<]*)*<([\w:]+)/;
+const XML_COMMENT = /<!--[\s\S]*?-->/g;
 
 const FORMATS_BY_EXTENSION: Record<string, InputFormat> = {
   heic: 'heic',
@@ -43,8 +45,13 @@ export async function detectFormat(path: string): Promise<DetectedFormat> {
   const extension = await detectExtension(head);
   const format = FORMATS_BY_EXTENSION[extension ?? ''];
   if (format) return { format, isSequence: extension === 'apng' };
-  if (SVG_START.test(head.toString())) return { format: 'svg', isSequence: false };
+  if (isSvg(head)) return { format: 'svg', isSequence: false };
   throw new TaskError('UNSUPPORTED_FORMAT', `File type ${extension ?? 'unknown'} is not supported`);
+}
+
+function isSvg(head: Buffer): boolean {
+  const rootName = ROOT_ELEMENT.exec(head.toString().replace(XML_COMMENT, ''))?.[1];
+  return rootName?.split(':').at(-1) === 'svg';
 }
 
 function readBrands(head: Buffer): string[] {

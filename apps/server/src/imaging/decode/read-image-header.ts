@@ -8,7 +8,7 @@ import { readBmpHeader } from './bmp';
 import { readHeicHeader } from './heic';
 import { readIcoHeader } from './ico';
 import type { ImageHeader } from './image-header';
-import { readSharpHeader, readSvgHeader } from './sharp-formats';
+import { readGifHeader, readSharpHeader, readSvgHeader } from './sharp-formats';
 
 const HEADER_READERS: Record<ImageInputFormat, (path: string, sizeBytes: number) => Promise<ImageHeader>> = {
   heic: readHeicHeader,
@@ -18,7 +18,7 @@ const HEADER_READERS: Record<ImageInputFormat, (path: string, sizeBytes: number)
   svg: readSvgHeader,
   jpg: readSharpHeader,
   png: readSharpHeader,
-  gif: readSharpHeader,
+  gif: readGifHeader,
   webp: readSharpHeader,
   tiff: readSharpHeader,
 };

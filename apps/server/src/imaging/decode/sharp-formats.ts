@@ -2,7 +2,9 @@ import { readFile } from 'node:fs/promises';
 
 import type { Metadata } from 'sharp';
 
+import { readGifBlocks } from '../containers/gif';
 import { readSharpMetadata } from '../sharp-adapter';
+import { runParser } from '../task-error';
 import type { ImageHeader, LoadedImage } from './image-header';
 
 /** What libvips reports for a file without a resolution. */
@@ -21,6 +23,20 @@ export async function readSharpHeader(input: string | Buffer): Promise<ImageHead
     return { input, properties, exif, xmp: properties.xmp, dpi: getDeclaredDpi(properties) };
   }
   return { width, height, frameCount, load };
+}
+
+/** libvips decodes the frames before a truncation without an error, and reads no XMP, so the blocks are read here. */
+export async function readGifHeader(path: string): Promise<ImageHeader> {
+  const header = await readSharpHeader(path);
+  async function load(signal: AbortSignal): Promise<LoadedImage> {
+    const data = await readFile(path);
+    const blocks = runParser('gif container', () => readGifBlocks(data));
+    return {
+      ...(await header.load(signal)),
+      xmp: blocks.find(({ application }) => application === 'XMP DataXMP')?.bytes,
+    };
+  }
+  return { ...header, load };
 }
 
 /** An SVG that is opened from memory has no base URL, so librsvg loads no external resource. */
