@@ -13,11 +13,13 @@ import { downscaleToFit } from './downscale';
 import { selectCodec } from './encode-lossy';
 import { keepImageData, optimizePng } from './keep-image-data';
 import { createQualityEncoder, type EncoderSettings } from './quality-encoder';
-import { MIN_ACCEPTABLE_QUALITY, PRESETS } from './quality-levels';
+import { ACCEPTABLE_QUALITY_RANGE, PRESETS } from './quality-levels';
 import { type Encoding, type QualityEncoder, searchQuality } from './search-quality';
 
 /** An ICC profile that would take more than this share of the output is replaced by a conversion to sRGB. */
 const MAX_ICC_SHARE = 0.1;
+/** An estimate this many times the limit rules a quality out without a full encode. */
+const MAX_ESTIMATE_ERROR_RATIO = 1.5;
 
 /** One image on its way through a lossy mode. */
 interface Compression {
@@ -91,7 +93,7 @@ async function compressToLevel(compression: Compression, options: CompressOption
   if (options.mode === 'quality') {
     return encoding.quality === options.quality ? image : addNotices(image, 'quality_reduced');
   }
-  return encoding.quality < MIN_ACCEPTABLE_QUALITY ? addNotices(image, 'low_quality') : image;
+  return encoding.quality < ACCEPTABLE_QUALITY_RANGE.min ? addNotices(image, 'low_quality') : image;
 }
 
 async function encodeAtLevel(
@@ -121,8 +123,10 @@ async function compressToTarget(
 
   const maxBytes = Math.min(targetBytes, maxUsefulBytes);
   if (allowDownscale) {
-    const encoding = await searchQuality(encoder, { ...QUALITY_RANGE, min: MIN_ACCEPTABLE_QUALITY }, maxBytes);
-    if (encoding.data.length <= maxBytes) return selectBestFit(compression, encoding, maxBytes);
+    if ((await encoder.estimateBytes(ACCEPTABLE_QUALITY_RANGE.min)) < maxBytes * MAX_ESTIMATE_ERROR_RATIO) {
+      const encoding = await searchQuality(encoder, ACCEPTABLE_QUALITY_RANGE, maxBytes);
+      if (encoding.data.length <= maxBytes) return selectBestFit(compression, encoding, maxBytes);
+    }
     const downscaled = await downscaleToFit(source, maxBytes, encoder.estimateBytes, settings);
     if (downscaled) return addNotices(createImage(compression, downscaled, downscaled), 'downscaled');
   }
@@ -142,7 +146,7 @@ async function selectBestFit(compression: Compression, encoding: Encoding, maxBy
     if (lossless.data.length <= maxBytes) return lossless;
   }
   const image = createImage(compression, encoding);
-  return encoding.quality < MIN_ACCEPTABLE_QUALITY ? addNotices(image, 'low_quality') : image;
+  return encoding.quality < ACCEPTABLE_QUALITY_RANGE.min ? addNotices(image, 'low_quality') : image;
 }
 
 function createImage({ source, settings }: Compression, { data }: Encoding, size: Dimensions = source): EncodedImage {

@@ -1,9 +1,8 @@
-import { QUALITY_RANGE } from '@pixmill/contract/limits';
 import { type Dimensions, limitLongSide } from '@pixmill/contract/resize';
 
 import type { SourceImage } from '../types';
 import { createQualityEncoder, type EncoderSettings } from './quality-encoder';
-import { MIN_ACCEPTABLE_QUALITY } from './quality-levels';
+import { ACCEPTABLE_QUALITY_RANGE } from './quality-levels';
 import { type Encoding, searchQuality } from './search-quality';
 
 /** For a given file size, more pixels at a lower quality and fewer at a higher one both look worse than this. */
@@ -34,7 +33,7 @@ export async function downscaleToFit(
     estimatedBytes = await encoder.estimateBytes(DOWNSCALED_QUALITY);
     if (estimatedBytes > maxBytes * MAX_ESTIMATE_RATIO && longSide > 1) continue;
 
-    const encoding = await searchQuality(encoder, { min: MIN_ACCEPTABLE_QUALITY, max: QUALITY_RANGE.max }, maxBytes);
+    const encoding = await searchQuality(encoder, ACCEPTABLE_QUALITY_RANGE, maxBytes);
     if (encoding.data.length <= maxBytes) return { ...encoding, ...size };
   }
   return undefined;

@@ -43,7 +43,8 @@ export async function keepImageData(
 export async function optimizePng(image: EncodedImage, signal: AbortSignal): Promise<EncodedImage> {
   signal.throwIfAborted();
   try {
-    const data = await losslessCompressPng(image.data);
+    // By default oxipng strips EXIF and the gamma and chromaticity chunks.
+    const data = await losslessCompressPng(image.data, { strip: false });
     return data.length < image.data.length ? { ...image, data } : image;
   } catch (error) {
     throw new TaskError('CORRUPT_FILE', 'oxipng cannot read the PNG', { cause: error });

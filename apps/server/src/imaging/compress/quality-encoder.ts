@@ -36,7 +36,7 @@ export async function createQualityEncoder(
 ): Promise<QualityEncoder> {
   const { format } = codec;
   const options = { format, convertToSrgb, size };
-  const image = await resizeOnce(source, options, signal);
+  const image = await decodeOnce(source, options, signal);
   const metadata = selectMetadata(source, { keepLocation });
 
   const encode = memoizeByQuality(async (quality) =>
@@ -56,11 +56,11 @@ export async function createQualityEncoder(
   return { encode, estimateBytes };
 }
 
-/** Returns a still image resized into memory, so that each encode does not decode and resize the original again. */
-async function resizeOnce(source: SourceImage, options: SizedOptions, signal: AbortSignal): Promise<SourceImage> {
+/** Returns a still image as upright pixels in memory, so that no encode has to decode, rotate or resize it again. */
+async function decodeOnce(source: SourceImage, options: SizedOptions, signal: AbortSignal): Promise<SourceImage> {
   const image = { ...source, bitDepth: 8 as const };
   const { width, height } = options.size;
-  if (source.frameCount > 1 || (width === source.width && height === source.height)) return image;
+  if (source.frameCount > 1) return image;
 
   const { data, info } = await renderPipeline(createPipeline(image, options).tiff({ compression: 'none' }), signal);
   const iccProfile = getOutputIccProfile(source, options);

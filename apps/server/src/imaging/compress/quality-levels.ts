@@ -1,9 +1,10 @@
+import type { Range } from '@pixmill/contract/limits';
 import type { CompressOptions } from '@pixmill/contract/options';
 
-/** Below this quality every encoder shows blocks, banding or blur. */
-export const MIN_ACCEPTABLE_QUALITY = 25;
+/** Below this range every encoder shows blocks, banding or blur. */
+export const ACCEPTABLE_QUALITY_RANGE: Range = { min: 25, max: 100 };
 
-export interface Preset {
+interface Preset {
   quality: number;
   /** AVIF reaches the same look at lower numbers. */
   avifQuality: number;

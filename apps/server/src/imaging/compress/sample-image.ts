@@ -34,27 +34,33 @@ export async function sampleAnimation(
   };
 }
 
-/** Samples a still image with a grid of tiles at full resolution. A reduced copy would have more detail per pixel. */
+/**
+ * Samples a still image with a grid of tiles at full resolution; a reduced copy would have more detail per pixel.
+ * `source` is read once for each row of tiles, so it must be decoded already.
+ */
 export async function sampleTiles(source: SourceImage, options: SizedOptions, signal: AbortSignal): Promise<Sample> {
-  const { data, info } = await renderPipeline(createPipeline(source, options).raw(), signal);
-  const { channels } = info;
-  const scale = Math.sqrt(SAMPLE_PIXEL_COUNT / (info.width * info.height));
-  const columnOffsets = getTileOffsets(info.width, scale);
-  const rowOffsets = getTileOffsets(info.height, scale);
-  const tileWidth = Math.min(TILE_SIDE, info.width);
-  const tileHeight = Math.min(TILE_SIDE, info.height);
+  const { width, height } = source;
+  const scale = Math.sqrt(SAMPLE_PIXEL_COUNT / (width * height));
+  const columnOffsets = getTileOffsets(width, scale);
+  const rowOffsets = getTileOffsets(height, scale);
+  const tileWidth = Math.min(TILE_SIDE, width);
+  const tileHeight = Math.min(TILE_SIDE, height);
 
-  const tileRows: Buffer[] = [];
+  const lines: Buffer[] = [];
+  let channels: CreateRaw['channels'] = 3;
   for (const top of rowOffsets) {
-    for (let y = top; y < top + tileHeight; y += 1) {
+    const strip = createPipeline(source, options).extract({ left: 0, top, width, height: tileHeight });
+    const { data, info } = await renderPipeline(strip.raw(), signal);
+    channels = info.channels;
+    for (let y = 0; y < tileHeight; y += 1) {
       for (const left of columnOffsets) {
-        const start = (y * info.width + left) * channels;
-        tileRows.push(data.subarray(start, start + tileWidth * channels));
+        const start = (y * width + left) * channels;
+        lines.push(data.subarray(start, start + tileWidth * channels));
       }
     }
   }
   const raw = { width: columnOffsets.length * tileWidth, height: rowOffsets.length * tileHeight, channels };
-  return { pixels: Buffer.concat(tileRows), raw };
+  return { pixels: Buffer.concat(lines), raw };
 }
 
 /** Returns the evenly spaced offsets in px of the tiles that cover the fraction `scale` of a side of `length` px. */

@@ -26,8 +26,7 @@ export async function createPdf(
   const notices = new Set<Notice>();
 
   async function* generateBytes(): AsyncGenerator<Buffer> {
-    // ICC version 4 profiles, such as Display P3, need PDF 1.5.
-    const document = new PDFDocument({ autoFirstPage: false, pdfVersion: '1.5', info: { Creator: 'Pixmill' } });
+    const document = new PDFDocument({ autoFirstPage: false, info: { Creator: 'Pixmill' } });
     for (const [inputIndex, inputPath] of inputPaths.entries()) {
       try {
         const source = await openImage(inputPath, signal);

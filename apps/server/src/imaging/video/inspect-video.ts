@@ -4,6 +4,7 @@ import { z } from 'zod';
 import type { NclxColor } from '../ffmpeg/color-filters';
 import { getInputArguments, runFfprobe } from '../ffmpeg/run-ffmpeg';
 import { assertValidFile, runParser, TaskError } from '../task-error';
+import { assertWebmComplete } from './webm';
 
 export const VIDEO_DEMUXERS = ['mov', 'matroska'];
 /** The first video stream that is not a cover picture. */
@@ -19,7 +20,7 @@ const BT601 = 6;
 const MIN_HD_SIDE = 720;
 
 /** Displayed dimensions, after the sample aspect ratio and the rotation are applied. */
-export interface VideoInfo extends Dimensions {
+interface VideoInfo extends Dimensions {
   durationMs: number;
   color: NclxColor;
 }
@@ -47,6 +48,7 @@ type Stream = z.infer<typeof streamSchema>;
 
 /** Reads the header of an MP4, MOV or WEBM file. */
 export async function inspectVideo(path: string, signal?: AbortSignal): Promise<VideoInfo> {
+  await assertWebmComplete(path);
   const { streams, format } = await probeVideo(path, 'stream:format=duration', headerSchema, signal);
   const [stream] = streams;
   if (stream?.codec_name === undefined) {
