@@ -96,6 +96,12 @@ describe('requests', () => {
     await expect(checkStatus(response, 202)).rejects.toMatchObject({ status: 400, errorCode: 'INVALID_REQUEST' });
   });
 
+  it('accepts a DELETE that has a JSON content type and no body', async () => {
+    const headers = { 'x-install-id': client.installId, 'content-type': 'application/json' };
+
+    expect((await fetch(`${server.url}/tasks/${randomUUID()}`, { method: 'DELETE', headers })).status).toBe(204);
+  });
+
   it('refuses a malformed URL as INVALID_REQUEST', async () => {
     await expect(client.getTask('%E0%A4%A')).rejects.toMatchObject({ status: 400, errorCode: 'INVALID_REQUEST' });
   });

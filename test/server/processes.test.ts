@@ -40,7 +40,7 @@ function startProcess(nodeArguments: string[], environment: NodeJS.ProcessEnv = 
 }
 
 describe('the production server', () => {
-  it('converts a HEIC photo in one process, and exits on SIGTERM without leaving a process', async () => {
+  it('converts a HEIC photo with its own worker, and exits on SIGTERM without leaving a process', async () => {
     const server = startProcess(PRODUCTION_API);
     const client = createApiClient((await server.waitForStart()).url ?? '');
 
@@ -49,6 +49,19 @@ describe('the production server', () => {
     server.sendSignal('SIGTERM');
 
     expect(await server.exited).toEqual({ exitCode: 0, stderr: '' });
+    await expect.poll(server.hasRunningProcesses, { timeout: 30_000 }).toBe(false);
+  });
+
+  it('restarts its worker after a crash, and leaves no process when it is killed itself', async () => {
+    const server = startProcess(PRODUCTION_API);
+    const client = createApiClient((await server.waitForStart()).url ?? '');
+    await client.waitForTask(await client.submitTask(png, CONVERT_TO_JPG));
+    await waitUntil(() => server.startedMessages.length === 2);
+
+    process.kill(server.startedMessages[1]?.pid ?? Number.NaN, 'SIGKILL');
+
+    expect((await client.waitForTask(await client.submitTask(png, CONVERT_TO_JPG))).state).toBe('done');
+    server.sendSignal('SIGKILL');
     await expect.poll(server.hasRunningProcesses, { timeout: 30_000 }).toBe(false);
   });
 
@@ -81,11 +94,11 @@ describe('the production server', () => {
     expect(stderr).toMatch(/^PostgreSQL at 127\.0\.0\.1:\d+ is not reachable\. Start it, or set DATABASE_URL.*\n$/);
   });
 
-  it('says in one line what to do without FFmpeg', async () => {
-    const { exitCode, stderr } = await startProcess(PRODUCTION_WORKER, { PATH: deployment.storageDirectory }).exited;
+  it('exits and says what to do if its worker finds no FFmpeg', async () => {
+    const { exitCode, stderr } = await startProcess(PRODUCTION_API, { PATH: deployment.storageDirectory }).exited;
 
     expect(exitCode).toBe(1);
-    expect(stderr).toMatch(/^.*FFmpeg.*install.*\n$/i);
+    expect(stderr).toMatch(/^FFmpeg .* install it.*\nThe worker did not start.*\n$/);
   });
 });
 

@@ -16,6 +16,7 @@ export const PRODUCTION_WORKER = ['apps/server/dist/worker-main.js'];
 export const CRASHING_WORKER = ['--import', 'tsx', 'test/support/crashing-worker.ts'];
 
 interface StartedMessage {
+  pid: number;
   url?: string;
   metricsUrl?: string;
 }
@@ -23,6 +24,8 @@ interface StartedMessage {
 export interface ServerProcess {
   /** Resolves when the process logs that it has started, and rejects if it exits first. */
   waitForStart: () => Promise<StartedMessage>;
+  /** The messages of the process and of the workers that it has started, in order. */
+  startedMessages: StartedMessage[];
   exited: Promise<{ exitCode: number | null; stderr: string }>;
   /** Signals only the server, not the programs that it has started. */
   sendSignal: (signal: NodeJS.Signals) => void;
@@ -80,9 +83,13 @@ export function spawnServer(nodeArguments: string[], environment: NodeJS.Process
     process.off('exit', killChild);
     return { exitCode: child.exitCode, stderr };
   });
+  const startedMessages: StartedMessage[] = [];
   const started = new Promise<StartedMessage>((resolve) => {
     createInterface(child.stdout).on('line', (line) => {
-      if (line.includes('"msg":"server started"')) resolve(JSON.parse(line) as StartedMessage);
+      if (!line.includes('"msg":"server started"')) return;
+      const message = JSON.parse(line) as StartedMessage;
+      startedMessages.push(message);
+      resolve(message);
     });
   });
 
@@ -93,6 +100,7 @@ export function spawnServer(nodeArguments: string[], environment: NodeJS.Process
 
   return {
     waitForStart: () => Promise.race([started, rejectOnExit()]),
+    startedMessages,
     exited,
     sendSignal: (signal) => void child.kill(signal),
     hasRunningProcesses: async () => child.pid !== undefined && isProcessGroupRunning(child.pid),

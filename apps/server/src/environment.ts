@@ -16,7 +16,6 @@ export const processEnvironmentSchema = z.object({
   STORAGE_DIRECTORY: z.string().default('.data/storage'),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
   METRICS_HOST: z.string().default('127.0.0.1'),
-  METRICS_PORT: portSchema.optional(),
   SHUTDOWN_GRACE_MS: z.coerce.number().int().min(0).default(8000),
 });
 
@@ -32,6 +31,7 @@ export const s3EnvironmentSchema = z.object({
 export const apiEnvironmentSchema = z.object({
   HOST: z.string().default('127.0.0.1'),
   PORT: portSchema.default(3000),
+  METRICS_PORT: portSchema.optional(),
   RUN_WORKER: z.stringbool().default(true),
   TRUST_PROXY: z
     .string()
@@ -45,6 +45,7 @@ export const apiEnvironmentSchema = z.object({
 export const workerEnvironmentSchema = z.object({
   WORKER_CONCURRENCY: countSchema.default(availableParallelism()),
   WORKER_LEASE_MS: countSchema.min(500).default(15_000),
+  WORKER_METRICS_PORT: portSchema.optional(),
   AI_CONCURRENCY: countSchema.default(4),
 });
 

@@ -9,6 +9,8 @@ export async function runProcess(start: () => Promise<Stop>): Promise<void> {
   const signalReceived = new Promise((resolve) => {
     process.on('SIGTERM', resolve);
     process.on('SIGINT', resolve);
+    // A supervised worker must not outlive an API that was killed.
+    process.on('disconnect', resolve);
   });
   try {
     const stop = await start();

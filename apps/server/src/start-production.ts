@@ -1,31 +1,15 @@
 import type { z } from 'zod';
 
-import { createAiClient } from './ai/ai-client';
 import { aiEnvironmentSchema } from './ai/environment';
 import { systemClock } from './clock';
-import {
-  parseEnvironment,
-  processEnvironmentSchema,
-  s3EnvironmentSchema,
-  workerEnvironmentSchema,
-} from './environment';
-import type { ApiOptions } from './http/start-api';
-import { createLogger } from './logger';
+import { parseEnvironment, processEnvironmentSchema, s3EnvironmentSchema } from './environment';
 import type { Stop } from './repeat';
-import { startServer } from './start-server';
+import { type ServerOptions, startServer } from './start-server';
 import { createDiskStorage } from './storage/disk-storage';
 import type { Storage } from './storage/storage';
-import { createToolRunner } from './worker/run-tool';
-
-interface Roles {
-  api?: Omit<ApiOptions, 'aiAvailable'>;
-  hasWorker: boolean;
-}
 
 /** The variables that both production entry points read. */
-export const productionEnvironmentSchema = processEnvironmentSchema
-  .and(workerEnvironmentSchema)
-  .and(aiEnvironmentSchema);
+export const productionEnvironmentSchema = processEnvironmentSchema.and(aiEnvironmentSchema);
 type ProductionEnvironment = z.output<typeof productionEnvironmentSchema>;
 
 async function createStorage({ STORAGE_DRIVER, STORAGE_DIRECTORY }: ProductionEnvironment): Promise<Storage> {
@@ -47,28 +31,20 @@ async function createStorage({ STORAGE_DRIVER, STORAGE_DIRECTORY }: ProductionEn
   );
 }
 
-export async function startProduction(environment: ProductionEnvironment, { api, hasWorker }: Roles): Promise<Stop> {
-  const { METRICS_HOST, METRICS_PORT } = environment;
-  const logger = createLogger(environment.LOG_LEVEL);
-  const aiClient = createAiClient(environment);
-  const worker = {
-    runTool: createToolRunner(aiClient),
-    concurrency: environment.WORKER_CONCURRENCY,
-    aiConcurrency: aiClient ? environment.AI_CONCURRENCY : 0,
-    leaseMs: environment.WORKER_LEASE_MS,
-  };
-
+export async function startProduction(
+  environment: ProductionEnvironment,
+  metricsPort: number | undefined,
+  options: Pick<ServerOptions, 'logger' | 'api' | 'worker'>,
+): Promise<Stop> {
   const { url, metricsUrl, stop } = await startServer({
+    ...options,
     databaseUrl: environment.DATABASE_URL,
     databasePoolSize: environment.DATABASE_POOL_SIZE,
     storage: await createStorage(environment),
     clock: systemClock,
-    logger,
     shutdownGraceMs: environment.SHUTDOWN_GRACE_MS,
-    api: api && { ...api, aiAvailable: aiClient !== undefined },
-    worker: hasWorker ? worker : undefined,
-    metricsAddress: METRICS_PORT === undefined ? undefined : { host: METRICS_HOST, port: METRICS_PORT },
+    metricsAddress: metricsPort === undefined ? undefined : { host: environment.METRICS_HOST, port: metricsPort },
   });
-  logger.info({ url, metricsUrl, hasWorker }, 'server started');
+  options.logger.info({ role: options.api ? 'api' : 'worker', url, metricsUrl }, 'server started');
   return stop;
 }

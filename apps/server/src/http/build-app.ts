@@ -47,6 +47,8 @@ export async function buildApp(context: ServerContext, accounts: Accounts, optio
     exposeHeadRoutes: false,
   }).withTypeProvider<ZodTypeProvider>();
 
+  // Otherwise a client that sends `Content-Type: application/json` with every request could not delete its files.
+  app.addHttpMethod('DELETE', { hasBody: false, overrideExisting: true });
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(handleError);
