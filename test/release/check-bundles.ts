@@ -7,6 +7,8 @@ import { gzipSync } from 'node:zlib';
 
 const APP_DIRECTORY = path.resolve(import.meta.dirname, '../../apps/mobile');
 const PLATFORMS = ['ios', 'android'] as const;
+/** Hermes's compiler has no Linux Arm build. */
+const HAS_HERMES_COMPILER = process.platform !== 'linux' || process.arch === 'x64';
 /** Source map paths start at the repository root. */
 const FORBIDDEN_SOURCE_PATTERN =
   /^\/(dev|test|bench|apps\/server)\/|^\/(apps|packages)\/.*\.test\.|\/node_modules\/(react-dom|react-native-web|expo-dev-\w+|libheif-js)\//;
@@ -25,8 +27,8 @@ function formatMegabytes(byteCount: number): string {
 }
 
 function exportBundles(outputDirectory: string): void {
-  // Hermes's compiler has no Linux Arm build; the native build compiles the same JavaScript to bytecode.
-  const flags = ['--platform', 'all', '--source-maps', '--no-bytecode', '--output-dir', outputDirectory];
+  const flags = ['--platform', 'all', '--source-maps', '--output-dir', outputDirectory];
+  if (!HAS_HERMES_COMPILER) flags.push('--no-bytecode');
   execFileSync('npx', ['expo', 'export', ...flags], {
     cwd: APP_DIRECTORY,
     stdio: ['ignore', 'ignore', 'inherit'],
@@ -45,7 +47,7 @@ function checkBundles(outputDirectory: string): string[] {
     const { sources } = JSON.parse(readOutput(`${bundle}.map`).toString()) as { sources: string[] };
     const assetBytes = assets.reduce((sum, asset) => sum + readOutput(asset.path).length, 0);
     console.log(
-      `${platform}: ${sources.length} modules, ${formatMegabytes(code.length)} of JavaScript ` +
+      `${platform}: ${sources.length} modules, ${formatMegabytes(code.length)} of ${HAS_HERMES_COMPILER ? 'bytecode' : 'JavaScript'} ` +
         `(${formatMegabytes(gzipSync(code).length)} gzipped), ${formatMegabytes(assetBytes)} of assets`,
     );
     const forbiddenSources = sources.filter((source) => FORBIDDEN_SOURCE_PATTERN.test(source));

@@ -1,8 +1,10 @@
 import { mkdtemp, readdir, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
+import { availableParallelism, tmpdir } from 'node:os';
 import path from 'node:path';
 import { pathToFileURL } from 'node:url';
 import { parseArgs } from 'node:util';
+
+import pLimit from 'p-limit';
 
 import { launchBrowser } from '../e2e/support/launch-browser';
 import { startEnvironment } from '../e2e/support/start-environment';
@@ -13,6 +15,7 @@ import { VARIANTS } from './variants';
 import { writeContactSheets } from './write-contact-sheets';
 
 const SCENARIO_DIRECTORY = path.join(import.meta.dirname, 'scenarios');
+const CONCURRENCY = Math.ceil(availableParallelism() / 2);
 /** An ellipsis is intended for file names and prompts, so it is reported without failing the run. */
 const WARNING_RULES = ['truncated-text'];
 const USAGE = `Usage: npm run screenshots -- --output-directory DIR [options]
@@ -61,13 +64,18 @@ const browser = await launchBrowser();
 const screenshots: CheckedScreenshot[] = [];
 try {
   const samples = await createSamples(workDirectory, values['corpus-directory']);
-  for (const variant of variants) {
-    for (const scenario of scenarios) {
-      const captured = await runScenario({ browser, urls, samples, outputDirectory }, scenario, variant);
-      captured.forEach(printProblems);
-      screenshots.push(...captured);
-    }
-  }
+  const environment = { browser, urls, samples, outputDirectory };
+  const limit = pLimit(CONCURRENCY);
+  const runs = variants.flatMap((variant) =>
+    scenarios.map((scenario) =>
+      limit(async () => {
+        const captured = await runScenario(environment, scenario, variant);
+        captured.forEach(printProblems);
+        return captured;
+      }),
+    ),
+  );
+  screenshots.push(...(await Promise.all(runs)).flat());
 } finally {
   await browser.close();
   await stop();
