@@ -90,10 +90,10 @@ it('adds text of several lines, edits it again and deletes it', async () => {
   expect(screen.getByPlaceholderText('Type here')).toHaveDisplayValue('Hello\nनमस्ते');
   await pressControl('Green', 'radio');
   await pressControl('Done');
-  expect(screen.getByText('Hello\nनमस्ते')).toHaveStyle({ color: '#30A46C' });
+  expect(screen.getByText('Hello\nनमस्ते', { includeHiddenElements: true })).toHaveStyle({ color: '#30A46C' });
 
   await pressControl('Delete');
-  expect(screen.queryByText('Hello\nनमस्ते')).toBeNull();
+  expect(screen.queryByText('Hello\nनमस्ते', { includeHiddenElements: true })).toBeNull();
 });
 
 it('offers a kept signature until it is deleted', async () => {

@@ -64,6 +64,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: RADII.sheet - 3,
   },
   horizontalTab: { flexGrow: 1, minWidth: 56, minHeight: 52 },
-  verticalTab: { minWidth: 72, minHeight: 68 },
+  verticalTab: { minWidth: 72, minHeight: 58 },
   selectedTab: { backgroundColor: colors.elevatedSelection },
 }));

@@ -14,7 +14,7 @@ export type EditorMode = (typeof EDITOR_MODES)[number];
 export type MarkMode = Exclude<EditorMode, 'crop'>;
 
 /** What the text field edits: an existing mark, or a new one whose center is at a point in source px. */
-export type TextTarget = { markId: string } | { center: Point };
+type TextTarget = { markId: string } | { center: Point };
 
 export interface EditorState {
   session: EditSession;
