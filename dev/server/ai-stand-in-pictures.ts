@@ -52,9 +52,10 @@ function selectPalette(prompt: string): Palette {
   return PALETTES.find(({ keywords }) => keywords.test(prompt)) ?? PALETTES[fallbackIndex] ?? SUNSET;
 }
 
+/** Off centre, where the divider of the app's before/after view does not cut it. */
 function drawSampleMark({ width, height }: Dimensions): string {
   const scale = Math.min(width, height) / 640;
-  return `<g transform="translate(${width / 2 - 92 * scale} ${height - 84 * scale}) scale(${scale})">
+  return `<g transform="translate(${width * 0.74 - 92 * scale} ${height * 0.78 - 26 * scale}) scale(${scale})">
     <rect width="184" height="52" rx="26" fill="#000" fill-opacity="0.6" stroke="#fff" stroke-opacity="0.5"/>
     <path transform="translate(24 16)" d="${SAMPLE_LETTERING}" fill="none" stroke="#fff" stroke-width="3"
       stroke-linecap="round" stroke-linejoin="round"/></g>`;

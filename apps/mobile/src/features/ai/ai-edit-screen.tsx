@@ -1,7 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { type AiEditOptions, aiEditOptionsSchema } from '@pixmill/contract/options';
 import Aperture from 'lucide-react-native/icons/aperture';
-import Brush from 'lucide-react-native/icons/brush';
 import Moon from 'lucide-react-native/icons/moon';
 import Snowflake from 'lucide-react-native/icons/snowflake';
 import Sunset from 'lucide-react-native/icons/sunset';
@@ -20,7 +19,6 @@ const EXAMPLES = [
   { id: 'sunset', icon: Sunset },
   { id: 'snow', icon: Snowflake },
   { id: 'background', icon: Aperture },
-  { id: 'watercolor', icon: Brush },
 ] as const;
 
 export function AiEditScreen({ route }: RootScreenProps<'ai_edit'>): ReactElement {

@@ -20,13 +20,24 @@ const BACK_CARDS = [
   { palette: 'dusk', side: 1 },
 ] as const;
 
-function Picture({ palette }: Pick<ComponentProps<typeof Landscape>, 'palette'>): ReactElement {
+/** The part of the 100 x 100 artwork that lies inside its own rounded corners. */
+const ARTWORK_BOUNDS = { width: 88, height: 88 };
+
+function Picture({
+  aspect,
+  palette,
+}: {
+  aspect: Aspect;
+  palette: ComponentProps<typeof Landscape>['palette'];
+}): ReactElement {
   const styles = useStyles();
+  const { width, height } = fitDimensions(ASPECT_SHAPES[aspect], ARTWORK_BOUNDS);
+  // Right of and above the centre, so that every shape contains the sun.
+  const viewBox = [(100 - width) * 0.7, (100 - height) * 0.35, width, height].join(' ');
   return (
     <View style={styles.picture}>
-      {/* Drawn larger than the viewBox, so that the artwork's own rounded corners lie outside it. */}
-      <Svg width="100%" height="100%" viewBox="0 0 100 100" preserveAspectRatio="xMidYMid slice">
-        <Landscape x={44} y={50} size={124} palette={palette} />
+      <Svg width="100%" height="100%" viewBox={viewBox} preserveAspectRatio="xMidYMid slice">
+        <Landscape x={50} y={50} size={100} palette={palette} />
       </Svg>
     </View>
   );
@@ -46,11 +57,11 @@ function PictureStack({ aspect, bounds }: { aspect: Aspect; bounds: Dimensions }
             { transform: [{ translateX: side * bounds.width * 0.19 }, { rotate: `${side * 9}deg` }, { scale: 0.74 }] },
           ]}
         >
-          <Picture palette={palette} />
+          <Picture aspect={aspect} palette={palette} />
         </View>
       ))}
       <View style={styles.card}>
-        <Picture palette="sunset" />
+        <Picture aspect={aspect} palette="sunset" />
       </View>
       <View style={styles.badge}>
         <Icon icon={Sparkles} size={16} color="surface" />

@@ -53,7 +53,13 @@ const CHIP_MARGIN = 3;
 const useStyles = createThemedStyles((colors) => ({
   section: { gap: SPACING.sm },
   chips: { flexDirection: 'row', flexWrap: 'wrap', margin: -CHIP_MARGIN },
-  target: { maxWidth: '100%', minHeight: SIZES.touchTarget, justifyContent: 'center', padding: CHIP_MARGIN },
+  target: {
+    flexGrow: 1,
+    maxWidth: '100%',
+    minHeight: SIZES.touchTarget,
+    justifyContent: 'center',
+    padding: CHIP_MARGIN,
+  },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -42,6 +42,7 @@ export function MarginField({ initialMarginMm, onChange, error }: MarginFieldPro
     <>
       <ChipField
         label={t('pdf.margins')}
+        columnCount={CHOICES.length + 1}
         detail={choice === 'custom' ? undefined : `${formatNumber(MARGIN_PRESETS_MM[choice])} ${t('common.units.mm')}`}
         options={CHOICES.map((value) => ({ value, label: t(`pdf.marginPresets.${value}`) }))}
         value={choice}

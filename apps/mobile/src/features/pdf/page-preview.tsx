@@ -75,7 +75,6 @@ export function PagePreview({ file, pageIndex, pageCount, options, isCombined }:
     // The frame's ratio is fixed, so that the controls below it stay under the finger when the page turns.
     <PreviewFrame
       aspectRatio={isTablet ? 0.8 : 1.2}
-      maxHeightRatio={0.33}
       startBadge={t('pdf.page', { number: pageIndex + 1, total: pageCount })}
       endBadge={`${formatDimensions(pageSizeMm)} ${t('common.units.mm')}`}
       background={<BlurredFill uri={uri} />}

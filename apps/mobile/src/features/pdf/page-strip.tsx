@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, type ScrollView, StyleSheet, View } from 'react-native';
 import DraggableFlatList, { type RenderItemParams, ScaleDecorator } from 'react-native-draggable-flatlist';
 import type { FlatList } from 'react-native-gesture-handler';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
@@ -32,6 +33,7 @@ export function PageStrip({ inputs, selectedIndex }: PageStripProps): ReactEleme
   const { t } = useTranslation();
   const { device } = useServices();
   const { isRtl } = useTheme();
+  const isMotionReduced = useReducedMotion();
   const listRef = useRef<FlatList<InputFile>>(null);
   const [listWidth, setListWidth] = useState(0);
   const [isDragging, setIsDragging] = useState(false);
@@ -44,10 +46,11 @@ export function PageStrip({ inputs, selectedIndex }: PageStripProps): ReactEleme
   const selectedOffset = (mirrorIndex(selectedIndex) + 0.5) * PAGE_TILE_WIDTH - listWidth / 2;
 
   useEffect(() => {
+    if (listWidth === 0) return;
     // FlatList.scrollToOffset would mirror the offset again.
     const scrollView = listRef.current?.getNativeScrollRef() as ScrollView | null | undefined;
-    scrollView?.scrollTo({ x: Math.max(0, selectedOffset) });
-  }, [selectedOffset]);
+    scrollView?.scrollTo({ x: Math.max(0, selectedOffset), animated: !isMotionReduced });
+  }, [selectedOffset, listWidth, isMotionReduced]);
 
   function reorderPages(fromIndex: number, toIndex: number): void {
     const movedFile = files[fromIndex];
@@ -106,7 +109,7 @@ export function PageStrip({ inputs, selectedIndex }: PageStripProps): ReactEleme
               setIsDragging(false);
               reorderPages(mirrorIndex(from), mirrorIndex(to));
             }}
-            containerStyle={styles.leftToRight}
+            containerStyle={{ direction: 'ltr' }}
           />
         </View>
         <AddInputTile inputs={inputs} />
@@ -152,7 +155,6 @@ const styles = StyleSheet.create({
   strip: { gap: SPACING.xs, marginTop: -SPACING.xs },
   row: { flexDirection: 'row', alignItems: 'center' },
   list: { flexShrink: 1 },
-  leftToRight: { direction: 'ltr' },
   toolbar: { gap: SPACING.sm },
   texts: { flex: 1, paddingStart: SPACING.xs },
 });

@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/ui/card';
 import { Divider } from '@/components/ui/divider';
+import { SegmentedControl } from '@/components/ui/segmented-control';
 import { Text } from '@/components/ui/text';
 import { useSubmitJob } from '@/features/jobs/use-submit-job';
 import { useToolInputs } from '@/features/picker/use-tool-inputs';
@@ -82,12 +83,13 @@ export function PdfScreen(): ReactElement {
       <Card>
         <ChipField
           label={t('pdf.pageSize')}
+          columnCount={PAGE_SIZES.length + 1}
           options={PAGE_SIZES.map((value) => ({ value, label: t(`pdf.pageSizes.${value}`) }))}
           value={pageSize}
           onChange={(value) => setValue('pageSize', value)}
         />
         {pageSize !== 'fit' && (
-          <ChipField
+          <SegmentedControl
             label={t('pdf.orientation')}
             options={ORIENTATIONS.map((value) => ({ value, label: t(`pdf.orientations.${value}`) }))}
             value={orientation}

@@ -64,7 +64,8 @@ export function Filmstrip({
   }
 
   return (
-    <View style={styles.timeline}>
+    // Time runs left to right in every language.
+    <View style={[styles.timeline, { direction: 'ltr' }]}>
       <View style={styles.rail}>
         <View
           onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setTrackWidth(layout.width)}
@@ -108,24 +109,20 @@ export function Filmstrip({
       </View>
       <View style={styles.captions}>
         <Text variant="caption" weight="500" isNumeric>
-          {formatSeconds(range.startMs)}
+          {`${formatSeconds(range.startMs)} – ${formatSeconds(range.endMs)}`}
         </Text>
         {durationMs > MAX_GIF_DURATION_MS && (
-          <Text variant="caption" color="textSecondary" isCentered style={styles.limit}>
-            {t('gif.maxLength', { duration: formatSeconds(MAX_GIF_DURATION_MS) })}
+          <Text variant="caption" color="textSecondary" style={styles.limit}>
+            {t('gif.maxLength')}
           </Text>
         )}
-        <Text variant="caption" weight="500" isNumeric>
-          {formatSeconds(range.endMs)}
-        </Text>
       </View>
     </View>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  // Time runs left to right in every language.
-  timeline: { direction: 'ltr', gap: SPACING.sm },
+  timeline: { gap: SPACING.sm },
   rail: { paddingHorizontal: HANDLE_WIDTH, borderRadius: RADII.thumbnail, backgroundColor: colors.fill },
   track: { height: TRACK_HEIGHT },
   frames: { flex: 1, flexDirection: 'row' },
@@ -140,6 +137,6 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.onScrim,
     boxShadow: '0 0 3px rgba(0, 0, 0, 0.5)',
   },
-  captions: { flexDirection: 'row', justifyContent: 'space-between', gap: SPACING.sm },
+  captions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: SPACING.sm },
   limit: { flexShrink: 1 },
 }));

@@ -11,23 +11,20 @@ import { z } from 'zod';
 import { Banner } from '@/components/ui/banner';
 import { Card } from '@/components/ui/card';
 import { Divider } from '@/components/ui/divider';
-import { Metric } from '@/components/ui/metric';
 import { SelectRow } from '@/components/ui/select-row';
 import { SliderField } from '@/components/ui/slider-field';
 import { useSubmitJob } from '@/features/jobs/use-submit-job';
-import { AddInputTile } from '@/features/picker/add-input-tile';
 import { getDimensions } from '@/features/picker/get-dimensions';
 import { useToolInputs } from '@/features/picker/use-tool-inputs';
 import { ChipField } from '@/features/tool-screen/chip-field';
 import { getRememberedOptions, rememberOptions } from '@/features/tool-screen/remembered-options';
-import { SizeEstimate } from '@/features/tool-screen/size-estimate';
 import { ToolScreen } from '@/features/tool-screen/tool-screen';
 import { useFormatters } from '@/i18n/use-formatters';
 import { useServices } from '@/services/services-context';
 import { SPACING } from '@/theme/tokens';
 
-import { Filmstrip } from './filmstrip';
 import { computeGifDimensions, estimateGifBytes } from './gif-size';
+import { TrimCard } from './trim-card';
 import { getFirstRange, type TrimRange } from './trim-range';
 import { useRangePlayer } from './use-range-player';
 import { useVideoFrames } from './use-video-frames';
@@ -39,7 +36,7 @@ const rememberedSchema = z.object(gifOptionsSchema.shape).omit({ startMs: true, 
 
 export function VideoGifScreen(): ReactElement {
   const { t } = useTranslation();
-  const { formatNumber } = useFormatters();
+  const { formatBytes, formatNumber, formatSeconds } = useFormatters();
   const { files } = useServices();
   const inputs = useToolInputs('video_gif');
   const submitJob = useSubmitJob();
@@ -73,13 +70,15 @@ export function VideoGifScreen(): ReactElement {
     <ToolScreen
       tool="video_gif"
       inputs={inputs}
+      subtitle={video && gifDimensions && `${formatSeconds(durationMs)} · ${formatBytes(video.sizeBytes)}`}
       preview={
         video && gifDimensions ? (
           <VideoPreview
             name={video.name}
             gifDimensions={gifDimensions}
             backgroundFrame={frames[0]}
-            rangePlayer={rangePlayer}
+            player={rangePlayer.player}
+            onRemove={() => inputs.removeFile(video.id)}
           />
         ) : (
           <Banner icon={VideoOff} title={t('gif.unplayable')} description={t('gif.unplayableDescription')} />
@@ -87,27 +86,14 @@ export function VideoGifScreen(): ReactElement {
       }
       strip={
         gifDimensions && (
-          <Card>
-            <View style={styles.summary}>
-              <View style={styles.metrics}>
-                <Metric
-                  label={t('gif.length')}
-                  value={formatNumber((endMs - startMs) / 1000, 1)}
-                  unit={t('common.units.seconds')}
-                  style={styles.metric}
-                />
-                <SizeEstimate sizeBytes={estimateGifBytes(gifDimensions, { ...range, fps })} style={styles.metric} />
-              </View>
-              <AddInputTile inputs={inputs} />
-            </View>
-            <Filmstrip
-              frames={frames}
-              durationMs={durationMs}
-              range={range}
-              onChange={setValues}
-              rangePlayer={rangePlayer}
-            />
-          </Card>
+          <TrimCard
+            frames={frames}
+            durationMs={durationMs}
+            range={range}
+            onChange={setValues}
+            rangePlayer={rangePlayer}
+            estimatedBytes={estimateGifBytes(gifDimensions, { ...range, fps })}
+          />
         )
       }
       submitLabel={t('gif.submit')}
@@ -148,9 +134,6 @@ export function VideoGifScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  summary: { flexDirection: 'row', alignItems: 'center', marginEnd: -SPACING.md, marginTop: -SPACING.xs },
-  metrics: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.lg },
-  metric: { flexGrow: 1, maxWidth: '100%' },
   tightCard: { paddingBottom: SPACING.xs },
   loop: { marginTop: SPACING.xs },
 });

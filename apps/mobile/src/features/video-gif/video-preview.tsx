@@ -1,8 +1,7 @@
 import type { Dimensions } from '@pixmill/contract/resize';
 import { Image, type ImageProps } from 'expo-image';
-import { VideoView } from 'expo-video';
-import Pause from 'lucide-react-native/icons/pause';
-import Play from 'lucide-react-native/icons/play';
+import { type VideoPlayer, VideoView } from 'expo-video';
+import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -12,20 +11,24 @@ import { IconButton } from '@/components/ui/icon-button';
 import { useFormatters } from '@/i18n/use-formatters';
 import { SPACING } from '@/theme/tokens';
 
-import type { RangePlayer } from './use-range-player';
-
 interface VideoPreviewProps {
   name: string;
   gifDimensions: Dimensions;
   /** A frame whose blurred copy fills the space beside the video. */
   backgroundFrame: ImageProps['source'];
-  rangePlayer: RangePlayer;
+  player: VideoPlayer;
+  onRemove: () => void;
 }
 
-export function VideoPreview({ name, gifDimensions, backgroundFrame, rangePlayer }: VideoPreviewProps): ReactElement {
+export function VideoPreview({
+  name,
+  gifDimensions,
+  backgroundFrame,
+  player,
+  onRemove,
+}: VideoPreviewProps): ReactElement {
   const { t } = useTranslation();
   const { formatDimensions } = useFormatters();
-  const { player, isPaused, togglePlayback } = rangePlayer;
   return (
     <PreviewFrame
       aspectRatio={gifDimensions.width / gifDimensions.height}
@@ -47,13 +50,8 @@ export function VideoPreview({ name, gifDimensions, backgroundFrame, rangePlayer
               style={size}
             />
           </View>
-          <View style={styles.playButton}>
-            <IconButton
-              icon={isPaused ? Play : Pause}
-              label={isPaused ? t('gif.play') : t('gif.pause')}
-              variant="scrim"
-              onPress={togglePlayback}
-            />
+          <View style={styles.removeButton}>
+            <IconButton icon={X} label={t('picker.remove', { name })} variant="scrim" onPress={onRemove} />
           </View>
         </>
       )}
@@ -63,5 +61,5 @@ export function VideoPreview({ name, gifDimensions, backgroundFrame, rangePlayer
 
 const styles = StyleSheet.create({
   background: { position: 'absolute', inset: 0, opacity: 0.45 },
-  playButton: { position: 'absolute', top: SPACING.sm, end: SPACING.sm },
+  removeButton: { position: 'absolute', top: SPACING.sm, end: SPACING.sm },
 });
