@@ -9,7 +9,7 @@ const PLANS: Plan[] = [
 ];
 const STATUS_BY_OUTCOME = { cancel: 'cancelled', refuse: 'refused', defer: 'pending' } as const;
 
-export type PurchaseOutcome = 'grant' | keyof typeof STATUS_BY_OUTCOME;
+type PurchaseOutcome = 'grant' | keyof typeof STATUS_BY_OUTCOME;
 
 export interface FakeBillingService extends BillingService {
   /** Sets what is for sale. With no plans the app looks as it does in a build without a store. */

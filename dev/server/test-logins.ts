@@ -1,7 +1,6 @@
 import { users } from '@pixmill/server/accounts/schema';
 import { subscriptions } from '@pixmill/server/billing/schema';
 import type { AccountsContext } from '@pixmill/server/http/types';
-import { eq } from 'drizzle-orm';
 
 import { formatFakeReceipt } from '../billing/fake-receipt';
 
@@ -18,8 +17,12 @@ export async function createTestLogins({ database, clock }: AccountsContext): Pr
     name: '',
     emailVerified: true,
   }));
-  await database.insert(users).values(testUsers).onConflictDoNothing();
-  const [proUser] = await database.select().from(users).where(eq(users.email, PRO_TEST_EMAIL));
+  const storedUsers = await database
+    .insert(users)
+    .values(testUsers)
+    .onConflictDoUpdate({ target: users.email, set: { updatedAt: clock() } })
+    .returning();
+  const proUser = storedUsers.find(({ email }) => email === PRO_TEST_EMAIL);
   if (!proUser) throw new Error(`No user has the email ${PRO_TEST_EMAIL}`);
 
   const subscriptionId = 'pro-test-login';

@@ -1,9 +1,10 @@
 import { OAUTH_CLIENT_ID, OAUTH_REDIRECT_URI, OAUTH_SCOPE } from '@pixmill/contract/sign-in';
 import { AuthRequest, makeRedirectUri, Prompt } from 'expo-auth-session';
+import type { AuthSessionOpenOptions } from 'expo-web-browser';
 
 import type { AuthSessionService } from '@/services/auth-session-service';
 
-const BROWSER_OPTIONS = {
+const BROWSER_OPTIONS: AuthSessionOpenOptions = {
   // The page uses no cookie, and an ephemeral session skips the iOS alert about sharing them.
   preferEphemeralSession: true,
   // Otherwise Android closes the browser when the user leaves it to read the email.

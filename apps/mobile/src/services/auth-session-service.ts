@@ -1,11 +1,11 @@
-export interface AuthorizationRequest {
+interface AuthorizationRequest {
   authorizationEndpoint: string;
   /** Query parameters in addition to those of the authorization code flow. */
   extraParams: Record<string, string>;
 }
 
 /** What the token endpoint exchanges for an access token. */
-export interface AuthorizationGrant {
+interface AuthorizationGrant {
   code: string;
   codeVerifier: string;
   redirectUri: string;

@@ -15,7 +15,7 @@ export interface Entitlement {
   willRenew: boolean;
 }
 
-export type PurchaseResult =
+type PurchaseResult =
   | { status: 'purchased'; entitlement: Entitlement }
   /** `pending` waits for an approval or a deferred payment; `getEntitlement` returns it once it is paid. */
   | { status: 'cancelled' | 'refused' | 'pending' };

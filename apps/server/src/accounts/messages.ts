@@ -4,11 +4,15 @@ import englishMessages from './locales/en.json';
 
 export type Messages = typeof englishMessages;
 
-/** Returns the strings of the sign-in page and email. English replaces any that `language` lacks. */
+/** Returns the strings of the sign-in page and email, in English if `language` has no file. */
 export async function loadMessages(language: Language): Promise<Messages> {
-  // esbuild bundles every file that this template can name.
-  const locale: { default?: Partial<Messages> } = await import(`./locales/${language}.json`).catch(() => ({}));
-  return { ...englishMessages, ...locale.default };
+  try {
+    // esbuild bundles every file that this template can name.
+    const locale: { default: Messages } = await import(`./locales/${language}.json`);
+    return locale.default;
+  } catch {
+    return englishMessages;
+  }
 }
 
 /** Returns `message` with its `{{duration}}` placeholder replaced, so that no locale needs plural forms. */

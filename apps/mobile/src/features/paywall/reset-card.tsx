@@ -1,12 +1,13 @@
 import Clock from 'lucide-react-native/icons/clock';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { Metric } from '@/components/ui/metric';
 import { ProgressRing } from '@/components/ui/progress-ring';
+import { Text } from '@/components/ui/text';
 import type { QuotaReset } from '@/features/account/use-quota-reset';
 import { SPACING } from '@/theme/tokens';
 
@@ -15,20 +16,20 @@ export function ResetCard({ reset }: { reset: QuotaReset }): ReactElement {
   const { t } = useTranslation();
   return (
     <Card style={styles.card}>
-      <ProgressRing progress={reset.progress} size={56} strokeWidth={5}>
-        <Icon icon={Clock} size={22} />
+      <ProgressRing progress={reset.progress} size={64} strokeWidth={5}>
+        <Icon icon={Clock} size={24} />
       </ProgressRing>
-      <Metric
-        label={t('paywall.resetLabel')}
-        value={reset.time}
-        unit={t('paywall.resetCountdown', { duration: reset.duration })}
-        style={styles.metric}
-      />
+      <View accessible style={styles.texts}>
+        <Metric label={t('paywall.resetLabel')} value={reset.time} />
+        <Text variant="label" color="textSecondary">
+          {t('paywall.resetCountdown', { duration: reset.duration })}
+        </Text>
+      </View>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg },
-  metric: { flex: 1 },
+  texts: { flex: 1 },
 });
