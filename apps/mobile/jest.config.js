@@ -17,6 +17,8 @@ module.exports = {
     // The React Native build needs XMLHttpRequest, whose Jest mock resolves every request with no data.
     '^axios$': '<rootDir>/node_modules/axios/dist/node/axios.cjs',
     '^@gorhom/bottom-sheet$': '<rootDir>/node_modules/@gorhom/bottom-sheet/src',
+    // Its lib/ holds worklets that were compiled for Reanimated 2; Metro uses src too.
+    '^react-native-draggable-flatlist$': '<rootDir>/node_modules/react-native-draggable-flatlist/src/index.tsx',
     '^lucide-react-native/icons/(.*)$': '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
   },
   transformIgnorePatterns: [
