@@ -32,7 +32,7 @@ export function ItemRow({ item, title, fallbackIcon, accessory, children }: Item
         fallbackIcon={fallbackIcon}
       />
       <View accessible style={styles.texts}>
-        <Text weight="500" numberOfLines={1} ellipsizeMode="middle" maxFontSizeMultiplier={1.5}>
+        <Text weight="500" numberOfLines={1} ellipsizeMode="middle" maxFontSizeMultiplier={1.3}>
           {title}
         </Text>
         {children}

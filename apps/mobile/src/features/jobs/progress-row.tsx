@@ -49,7 +49,12 @@ export const ProgressRow = memo(function ProgressRow({ jobId, tool, item }: Prog
       fallbackIcon={TOOL_CATALOG[tool].icon}
       accessory={<StateIndicator state={state} fraction={fraction} />}
     >
-      <Text variant="label" color={state === 'failed' ? 'danger' : 'textSecondary'} isNumeric>
+      <Text
+        variant="label"
+        color={state === 'failed' ? 'danger' : 'textSecondary'}
+        isNumeric
+        maxFontSizeMultiplier={1.5}
+      >
         {state === 'failed'
           ? getErrorMessage(t, item.errorCode)
           : t(`jobs.itemStates.${state}`, { percent: formatPercent(fraction) })}

@@ -1,7 +1,7 @@
 import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useIsTablet } from '@/components/layout/use-is-tablet';
 import { Card } from '@/components/ui/card';
@@ -17,6 +17,8 @@ import { DURATIONS_MS, RADII, SPACING } from '@/theme/tokens';
 import { isCombinedPdf, isItemFinished, type Job } from './job';
 import { useJobProgress } from './progress-store';
 
+const TABLET_RING_SIZE = 260;
+const PHONE_RING_HEIGHT_RATIO = 0.2;
 const RING_STROKE = 6;
 const RING_GAP = 8;
 
@@ -27,9 +29,10 @@ export function ProgressSummary({ job }: { job: Job }): ReactElement {
   const styles = useStyles();
   const { files } = useServices();
   const isTablet = useIsTablet();
+  const windowHeight = useWindowDimensions().height;
   const progress = useJobProgress(job.id) ?? 1;
   const thumbnailPath = (job.items.find((item) => !isItemFinished(item)) ?? job.items.at(-1))?.thumbnailPath;
-  const ringSize = isTablet ? 240 : 164;
+  const ringSize = isTablet ? TABLET_RING_SIZE : Math.round(windowHeight * PHONE_RING_HEIGHT_RATIO);
   const pictureSize = ringSize - 2 * (RING_STROKE + RING_GAP);
   const doneCount = job.items.filter((item) => item.state === 'done').length;
   const hasSeveralOutputs = job.items.length > 1 && !isCombinedPdf(job);

@@ -38,7 +38,10 @@ export function OutputNotices({ job, item }: { job: Job; item: JobItem }): React
   const cost = t('common.unitCount', { count: computeUnitCost('compress', affectedInputs.length) });
   const reduceAction =
     isConnected && canReduceDimensions(job, item)
-      ? { label: `${t('notices.reduceDimensions')} · ${cost}`, onPress: reduceDimensions }
+      ? {
+          label: `${t('notices.reduceDimensions')} ·\u00A0${cost.replaceAll(' ', '\u00A0')}`,
+          onPress: reduceDimensions,
+        }
       : undefined;
   return (
     <>
