@@ -4,12 +4,12 @@ import type { AuthSessionOpenOptions } from 'expo-web-browser';
 
 import type { AuthSessionService } from '@/services/auth-session-service';
 
-const BROWSER_OPTIONS: AuthSessionOpenOptions = {
+const BROWSER_OPTIONS = {
   // The page uses no cookie, and an ephemeral session skips the iOS alert about sharing them.
   preferEphemeralSession: true,
   // Otherwise Android closes the browser when the user leaves it to read the email.
   showInRecents: true,
-};
+} satisfies AuthSessionOpenOptions;
 
 export const authSessionService: AuthSessionService = {
   async authorize({ authorizationEndpoint, extraParams }) {
