@@ -155,6 +155,12 @@ describe('createPdf', () => {
     expect([...image!.data.subarray(1, 4)]).toEqual(WHITE);
   });
 
+  it('draws a small SVG at 300 DPI on the page', async () => {
+    const svg = '<svg xmlns="http://www.w3.org/2000/svg" width="24" height="24"><rect width="12" height="24"/></svg>';
+
+    expect(readImageWidths((await convert([Buffer.from(svg)])).data)).toEqual([2245]);
+  });
+
   it('composites a transparent HEIC onto white', async () => {
     const [image] = findStreams((await convert(['alpha.heic'])).data, '/DCTDecode');
 

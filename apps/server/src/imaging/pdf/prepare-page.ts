@@ -1,6 +1,11 @@
 import type { PdfOptions } from '@pixmill/contract/options';
-import { computeCompactDimensions, computePageLayout, type PageLayout } from '@pixmill/contract/pdf-layout';
-import type { Dimensions } from '@pixmill/contract/resize';
+import {
+  computeCompactDimensions,
+  computePageLayout,
+  MM_PER_INCH,
+  type PageLayout,
+} from '@pixmill/contract/pdf-layout';
+import { computeResizedDimensions, type Dimensions } from '@pixmill/contract/resize';
 
 import { isPhoto } from '../classify-image';
 import { createQualityEncoder } from '../compress/quality-encoder';
@@ -13,6 +18,7 @@ import type { SourceImage } from '../types';
 import { isHuffmanJpeg } from './jpeg-data';
 
 const ORIGINAL_QUALITY = 90;
+const SVG_DPI = 300;
 const COMPACT_QUALITY_RANGE = { min: 25, max: 75 };
 /** Keeps the largest document, of 20 pages, under 10 MB. */
 const MAX_COMPACT_PAGE_BYTES = 480_000;
@@ -27,7 +33,8 @@ export interface Page {
 export async function preparePage(source: SourceImage, options: PdfOptions, signal: AbortSignal): Promise<Page> {
   const layout = computePageLayout({ width: source.width, height: source.height, dpi: source.metadata.dpi }, options);
   if (source.format !== 'jpg' && source.format !== 'heic' && !(await isPhoto(source, signal))) {
-    return { layout, format: 'png', data: await encodeGraphic(source, signal) };
+    const size = source.format === 'svg' && options.pageSize !== 'fit' ? computeSvgDimensions(source, layout) : source;
+    return { layout, format: 'png', data: await encodeGraphic(source, size, signal) };
   }
   const data =
     options.imageQuality === 'compact'
@@ -36,10 +43,16 @@ export async function preparePage(source: SourceImage, options: PdfOptions, sign
   return { layout, format: 'jpg', data };
 }
 
+/** An SVG's own dimensions, such as an icon's 24 px, say nothing about its detail. */
+function computeSvgDimensions(source: Dimensions, layout: PageLayout): Dimensions {
+  const width = Math.ceil((layout.image.width / MM_PER_INCH) * SVG_DPI);
+  return computeResizedDimensions(source, { width, keepAspect: true });
+}
+
 /** Returns an opaque 8-bit sRGB PNG, whose compressed data PDFKit embeds as it is. */
-async function encodeGraphic(source: SourceImage, signal: AbortSignal): Promise<Buffer> {
+async function encodeGraphic(source: SourceImage, size: Dimensions, signal: AbortSignal): Promise<Buffer> {
   // BMP has the capabilities of such an image: no alpha, no animation and no ICC profile.
-  const pipeline = createPipeline(source, { format: 'bmp' }).png({ adaptiveFiltering: true });
+  const pipeline = createPipeline(source, { format: 'bmp', size }).png({ adaptiveFiltering: true });
   return (await renderPipeline(pipeline, signal)).data;
 }
 
