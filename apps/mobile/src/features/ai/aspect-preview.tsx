@@ -33,7 +33,7 @@ function Picture({
   const styles = useStyles();
   const { width, height } = fitDimensions(ASPECT_SHAPES[aspect], ARTWORK_BOUNDS);
   // Right of and above the centre, so that every shape contains the sun.
-  const viewBox = [(100 - width) * 0.7, (100 - height) * 0.35, width, height].join(' ');
+  const viewBox = [(100 - width) * 0.7, (100 - height) * 0.4, width, height].join(' ');
   return (
     <View style={styles.picture}>
       <Svg width="100%" height="100%" viewBox={viewBox} preserveAspectRatio="xMidYMid slice">

@@ -88,7 +88,10 @@ export function Filmstrip({
                 style={[
                   styles.overlay,
                   styles.outline,
-                  { width: endOffset - startOffset, transform: [{ translateX: startOffset }] },
+                  {
+                    width: endOffset - startOffset + 2 * HANDLE_WIDTH,
+                    transform: [{ translateX: startOffset - HANDLE_WIDTH }],
+                  },
                 ]}
               />
               <Animated.View style={[styles.overlay, styles.playhead, playheadStyle]} />
@@ -129,7 +132,13 @@ const useStyles = createThemedStyles((colors) => ({
   frame: { flex: 1, marginVertical: OUTLINE_WIDTH },
   overlay: { position: 'absolute', height: '100%', pointerEvents: 'none' },
   excluded: { backgroundColor: colors.fill, opacity: 0.65 },
-  outline: { borderTopWidth: OUTLINE_WIDTH, borderBottomWidth: OUTLINE_WIDTH, borderColor: colors.text },
+  outline: {
+    borderRadius: RADII.thumbnail,
+    borderWidth: HANDLE_WIDTH,
+    borderTopWidth: OUTLINE_WIDTH,
+    borderBottomWidth: OUTLINE_WIDTH,
+    borderColor: colors.text,
+  },
   playhead: {
     width: 3,
     marginHorizontal: -1.5,

@@ -23,7 +23,7 @@ interface TrimHandleProps {
   onStep: (deltaMs: number) => void;
 }
 
-/** One edge of the range: dragged, or adjusted in steps through a screen reader. */
+/** The grip on one side of the range's outline: dragged, or adjusted in steps through a screen reader. */
 export function TrimHandle({ edge, timeMs, durationMs, offset, gesture, onStep }: TrimHandleProps): ReactElement {
   const { t } = useTranslation();
   const { formatSeconds } = useFormatters();
@@ -46,7 +46,7 @@ export function TrimHandle({ edge, timeMs, durationMs, offset, gesture, onStep }
         }
         style={[styles.target, { alignItems: isStart ? 'flex-end' : 'flex-start', transform: [{ translateX }] }]}
       >
-        <View style={[styles.handle, isStart ? styles.startHandle : styles.endHandle]}>
+        <View style={styles.handle}>
           <View style={styles.grip} />
         </View>
       </View>
@@ -54,7 +54,6 @@ export function TrimHandle({ edge, timeMs, durationMs, offset, gesture, onStep }
   );
 }
 
-// The corners are physical, because the timeline runs left to right in every language.
 const useStyles = createThemedStyles((colors) => ({
   target: { position: 'absolute', height: '100%', width: SIZES.touchTarget, paddingHorizontal: TARGET_INSET },
   handle: {
@@ -62,9 +61,6 @@ const useStyles = createThemedStyles((colors) => ({
     width: HANDLE_WIDTH,
     alignItems: 'center',
     justifyContent: 'center',
-    backgroundColor: colors.text,
   },
-  startHandle: { borderTopLeftRadius: RADII.thumbnail, borderBottomLeftRadius: RADII.thumbnail },
-  endHandle: { borderTopRightRadius: RADII.thumbnail, borderBottomRightRadius: RADII.thumbnail },
   grip: { width: 3, height: 20, borderRadius: RADII.capsule, backgroundColor: colors.surface },
 }));
