@@ -17,7 +17,7 @@ it('names each locale file after a supported language', () => {
   expect(LANGUAGES.map((language) => `${language}.json`)).toEqual(expect.arrayContaining(fileNames));
 });
 
-describe.each(LANGUAGES.filter((language) => fileNames.includes(`${language}.json`)))('%s', (language) => {
+describe.each(LANGUAGES)('%s', (language) => {
   const messages = JSON.parse(readFileSync(new URL(`${language}.json`, LOCALES_URL), 'utf8'));
 
   it('has the keys and placeholders of English', () => {
