@@ -55,6 +55,21 @@ describe('formats', () => {
     expectQuadrants(image, QUADRANTS);
   });
 
+  it('decodes a JPG with padding between its segments', async () => {
+    const jpeg = await readFixture('really-jpeg.HEIC');
+    const scanOffset = jpeg.indexOf('ffda', 'hex');
+    const input = Buffer.concat([jpeg.subarray(0, scanOffset), Buffer.alloc(3), jpeg.subarray(scanOffset)]);
+
+    expectQuadrants(await decodeOutput(await convert(input, 'png')), QUADRANTS);
+  });
+
+  it('decodes a baseline JPG whose scan header has zeros for its spectral selection', async () => {
+    const input = await readFixture('really-jpeg.HEIC');
+    input[input.indexOf('003f00', input.indexOf('ffda', 'hex'), 'hex') + 1] = 0;
+
+    expectQuadrants(await decodeOutput(await convert(input, 'png')), QUADRANTS);
+  });
+
   it('renders an SVG input', async () => {
     const image = await decodeOutput(await convert(createSvg('<rect width="32" height="32" fill="#00f"/>'), 'png'));
 
@@ -368,6 +383,13 @@ describe('animation', () => {
 
     expect(output).toMatchObject({ width: 64, height: 64, notices: ['animation_dropped'] });
     expectQuadrants(await decodeOutput(output), [RED, RED, RED, RED]);
+  });
+
+  it('writes the first frame of an AVIF sequence with the notice animation_dropped', async () => {
+    const output = await convert('animation.avif', 'png');
+
+    expect(output.notices).toEqual(['animation_dropped']);
+    expectColor((await decodeOutput(output)).getPixel(32, 32), RED);
   });
 
   it('reports the pages of a TIFF that it drops', async () => {

@@ -65,6 +65,8 @@ it.each(['cropped-grid.heic', 'alpha.heic', 'p3-icc.heic', 'gps.avif', 'quadrant
 it.each([
   ['cropped-grid.heic', 25],
   ['gps.heic', 15],
+  ['gps.jpg', 40],
+  ['animation.gif', 40],
   ['alpha.bmp', 40],
   ['alpha.ico', 60],
 ])('converts a damaged %s or reports an input error', (name, numRuns) =>

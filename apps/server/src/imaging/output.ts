@@ -3,6 +3,7 @@ import { writeFile } from 'node:fs/promises';
 import { type ConvertFormat, FORMAT_CAPABILITIES, MIME_TYPES } from '@pixmill/contract/formats';
 import type { Notice, TaskOutput } from '@pixmill/contract/tasks';
 
+import { scheduleRefill } from './ffmpeg/process-pool';
 import { canStoreExif } from './metadata/write-metadata';
 import type { EncodedImage, OperationContext, SourceImage } from './types';
 
@@ -28,5 +29,6 @@ export async function writeOutput(image: EncodedImage, { outputPath, signal }: O
   const { data, format, width, height, notices } = image;
   signal.throwIfAborted();
   await writeFile(outputPath, data);
+  scheduleRefill('finished');
   return { format, mimeType: MIME_TYPES[format], sizeBytes: data.length, width, height, notices };
 }

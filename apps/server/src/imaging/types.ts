@@ -50,7 +50,7 @@ export interface ImageMetadata {
 export interface SourceImage extends FileInfo {
   format: ImageInputFormat;
   path: string;
-  /** What sharp opens: `path`, or the decoded pixels of an image that sharp cannot decode itself. */
+  /** What sharp opens: `path`, the file's bytes, or the decoded pixels of a format that sharp cannot decode. */
   input: string | Buffer;
   hasAlpha: boolean;
   isGrayscale: boolean;

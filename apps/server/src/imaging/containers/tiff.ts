@@ -32,6 +32,7 @@ export const TAGS = {
   exifDirectory: 34665,
   iccProfile: 34675,
   gpsDirectory: 34853,
+  exifVersion: 36864,
   dateTimeOriginal: 36867,
   offsetTimeOriginal: 36881,
 } as const;

@@ -8,6 +8,7 @@ import { readBmpHeader } from './bmp';
 import { readHeicHeader } from './heic';
 import { readIcoHeader } from './ico';
 import type { ImageHeader } from './image-header';
+import { readJpegHeader } from './jpeg';
 import { readGifHeader, readSharpHeader, readSvgHeader } from './sharp-formats';
 
 const HEADER_READERS: Record<ImageInputFormat, (path: string, sizeBytes: number) => Promise<ImageHeader>> = {
@@ -16,7 +17,7 @@ const HEADER_READERS: Record<ImageInputFormat, (path: string, sizeBytes: number)
   bmp: readBmpHeader,
   ico: readIcoHeader,
   svg: readSvgHeader,
-  jpg: readSharpHeader,
+  jpg: readJpegHeader,
   png: readSharpHeader,
   gif: readGifHeader,
   webp: readSharpHeader,

@@ -7,6 +7,8 @@ const COMPRESSION_LEVEL = 2;
 const ZLIB_HEADER = Buffer.from([0x78, 0x5e]);
 /** An empty final block with fixed Huffman codes. */
 const FINAL_BLOCK = Buffer.from([0x03, 0x00]);
+/** Each output chunk is one round trip to the libuv pool. */
+const OUTPUT_CHUNK_BYTES = 512 * 1024;
 const CHECKSUM_BYTES = 4;
 const ADLER_MODULUS = 65_521;
 
@@ -39,7 +41,7 @@ async function deflateBlock(block: Buffer): Promise<DeflatedBlock> {
   const deflate = createDeflate({
     level: COMPRESSION_LEVEL,
     flush: constants.Z_SYNC_FLUSH,
-    chunkSize: block.length + 1024,
+    chunkSize: OUTPUT_CHUNK_BYTES,
   });
   deflate.write(block, () => deflate.end());
   const stream = Buffer.concat(await deflate.toArray());

@@ -5,7 +5,7 @@ import { renderPipeline } from '../sharp-adapter';
 import type { SourceImage } from '../types';
 import type { EncoderOptions } from './encoder';
 
-/** Up to this pixel count an encoder's more thorough setting costs only a few tens of milliseconds. */
+/** Up to this pixel count an encoder's more thorough setting costs a fraction of a second. */
 const MAX_SMALL_PIXEL_COUNT = 1_000_000;
 /** From this quality on, chroma subsampling would be the largest remaining error. */
 const MIN_FULL_CHROMA_QUALITY = 90;
@@ -22,7 +22,7 @@ export async function encodeJpeg(source: SourceImage, options: EncoderOptions, s
 
 export async function encodeWebp(source: SourceImage, options: EncoderOptions, signal: AbortSignal): Promise<Buffer> {
   const quality = options.quality ?? FORMAT_CAPABILITIES.webp.defaultQuality;
-  const pipeline = createPipeline(source, options).webp({ quality, lossless: options.lossless ?? false, effort: 2 });
+  const pipeline = createPipeline(source, options).webp({ quality, lossless: options.lossless ?? false });
   return (await renderPipeline(pipeline, signal)).data;
 }
 
@@ -31,8 +31,9 @@ export async function encodeAvif(source: SourceImage, options: EncoderOptions, s
   const pipeline = createPipeline(source, options).avif({
     quality,
     chromaSubsampling: getChromaSubsampling(quality),
-    effort: 0,
-    tune: 'psnr',
+    // Effort 3 takes 8 times as long as effort 0 and writes up to 20% fewer bytes at the same perceptual score.
+    effort: isSmall(options) ? 3 : 0,
+    tune: 'ssim',
   });
   return (await renderPipeline(pipeline, signal)).data;
 }

@@ -5,8 +5,11 @@ import { startFfmpeg } from './run-ffmpeg';
 
 /** The number of distinct commands that keep idle processes. */
 const MAX_COMMAND_COUNT = 2;
-/** Starting a process blocks the event loop and uses a core, so the pool refills after a short task has ended. */
-const REFILL_DELAY_MS = 150;
+/**
+ * Starting a process blocks the event loop and uses a core, so the pool refills once the output has had time to
+ * download. The delay after decoding applies to an operation that is slow or fails.
+ */
+const REFILL_DELAYS_MS = { decoded: 1000, finished: 60 };
 const MAX_PROCESSES_PER_COMMAND = 8;
 
 /** The number of processes that decode one image on an idle machine. */
@@ -35,7 +38,6 @@ export async function stopProcessPool(): Promise<void> {
   const idleProcesses = [...(commands?.values() ?? [])].flatMap((command) => command.idleProcesses);
   commands = undefined;
   clearTimeout(refillTimer);
-  refillTimer = undefined;
   await Promise.all(idleProcesses.map((ffmpeg) => ffmpeg.kill()));
 }
 
@@ -46,8 +48,9 @@ export function takeProcess(args: string[]): FfmpegProcess {
 }
 
 /** Schedules the replacement of the processes that were taken. */
-export function scheduleRefill(): void {
-  if (commands) refillTimer ??= setTimeout(refillPool, REFILL_DELAY_MS);
+export function scheduleRefill(stage: keyof typeof REFILL_DELAYS_MS): void {
+  clearTimeout(refillTimer);
+  if (commands) refillTimer = setTimeout(refillPool, REFILL_DELAYS_MS[stage]);
 }
 
 function markCommandUsed(args: string[]): PooledCommand | undefined {
@@ -58,9 +61,9 @@ function markCommandUsed(args: string[]): PooledCommand | undefined {
 }
 
 function refillPool(): void {
-  refillTimer = undefined;
-  for (const [key, { args, idleProcesses }] of commands ?? []) {
-    if (commands && commands.size > MAX_COMMAND_COUNT) {
+  if (!commands) return;
+  for (const [key, { args, idleProcesses }] of commands) {
+    if (commands.size > MAX_COMMAND_COUNT) {
       commands.delete(key);
       for (const ffmpeg of idleProcesses) void ffmpeg.kill();
     } else {

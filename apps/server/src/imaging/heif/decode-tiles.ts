@@ -54,7 +54,7 @@ export async function decodeTiles(
   });
   await Promise.all(runs);
   activeImageCount -= 1;
-  scheduleRefill();
+  scheduleRefill('decoded');
   groupSignal.throwIfAborted();
 }
 

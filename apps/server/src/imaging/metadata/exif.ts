@@ -11,6 +11,7 @@ import type { GpsLocation, ImageMetadata } from '../types';
 /** Precedes the TIFF header in a JPEG segment and in a HEIF item. */
 export const EXIF_IDENTIFIER = Buffer.from('Exif\0\0');
 
+const EXIF_VERSION = Buffer.from('0232');
 const RESOLUTION_UNIT_INCH = 2;
 const GPS_TAGS = {
   version: 0,
@@ -55,6 +56,7 @@ export function createExifEntries(metadata: ImageMetadata): TiffEntry[] {
   }
   if (captureDate !== undefined) {
     const dateEntries = [
+      { tag: TAGS.exifVersion, type: FIELD_TYPES.undefined, values: EXIF_VERSION },
       ...createTextEntries(TAGS.dateTimeOriginal, captureDate),
       ...createTextEntries(TAGS.offsetTimeOriginal, metadata.captureOffset),
     ];
