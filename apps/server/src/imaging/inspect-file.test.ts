@@ -2,7 +2,7 @@ import { truncate } from 'node:fs/promises';
 
 import { expect, it } from 'vitest';
 
-import { encodeHeifFile, encodeIspe } from '../../../../test/fixtures/generator/heif-boxes';
+import { encodeHeicFile, encodeIspe } from '../../../../test/fixtures/generator/heif-boxes';
 import { getInputPath, readFixture, type TestInput } from '../../../../test/fixtures/imaging-harness';
 import { encodeUint32BE } from './containers/integers';
 import { encodePngChunk } from './containers/png';
@@ -92,7 +92,7 @@ it.each([
       return Buffer.concat([png.subarray(0, 8), header, png.subarray(PNG_HEAD_BYTES)]);
     },
   ],
-  ['HEIC', () => encodeHeifFile([{ type: 'hvc1', data: Buffer.alloc(8), properties: [encodeIspe(20_000, 20_000)] }])],
+  ['HEIC', () => encodeHeicFile([{ type: 'hvc1', data: Buffer.alloc(8), properties: [encodeIspe(20_000, 20_000)] }])],
   ['BMP', async () => (await readFixture('quadrants.bmp')).fill(Buffer.from('204e0000', 'hex'), 18, 26)],
   ['SVG', () => Buffer.from('<svg xmlns="http://www.w3.org/2000/svg" width="20000" height="20000"/>')],
 ])('reports a %s that declares 20000x20000 px as FILE_TOO_LARGE', async (_format, createFile) => {

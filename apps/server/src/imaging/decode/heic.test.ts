@@ -3,7 +3,7 @@ import { afterAll, beforeAll, expect, it } from 'vitest';
 
 import {
   encodeClap,
-  encodeHeifFile,
+  encodeHeicFile,
   encodeImir,
   encodeIrot,
   encodeIspe,
@@ -73,7 +73,7 @@ it('assembles a tile grid into the encoded picture', async () => {
 });
 
 it('places every tile of a grid that several processes decode', async () => {
-  const { getPixel } = await decodeOutput(await convertToPng(encodeHeifFile(await createGrid(7, 5))));
+  const { getPixel } = await decodeOutput(await convertToPng(encodeHeicFile(await createGrid(7, 5))));
 
   for (let index = 0; index < 35; index += 1) {
     expectColor(getPixel((index % 7) * 320 + 240, Math.floor(index / 7) * 240 + 180), YELLOW);
@@ -99,7 +99,7 @@ it.each([
   ['irot 90, then clap', [encodeIrot(1), encodeClap(120, 160, -60, -80)], [GREEN, GREEN, GREEN, GREEN]],
   ['irot 270, then clap', [encodeIrot(3), encodeClap(120, 160, -60, -80)], [BLUE, BLUE, BLUE, BLUE]],
 ])('applies %s', async (_description, transformations, colors) => {
-  const output = await convertToPng(encodeHeifFile([await createQuadrantsItem(transformations)]));
+  const output = await convertToPng(encodeHeicFile([await createQuadrantsItem(transformations)]));
 
   expectQuadrants(await decodeOutput(output), colors);
 });
@@ -145,13 +145,13 @@ it('tone-maps the reference white of a 10-bit HLG ramp to a light gray and keeps
 });
 
 it('reports an item type other than hvc1 and grid as UNSUPPORTED_FORMAT', async () => {
-  const file = encodeHeifFile([{ ...(await createQuadrantsItem()), type: 'vvc1' }]);
+  const file = encodeHeicFile([{ ...(await createQuadrantsItem()), type: 'vvc1' }]);
 
   await expect(convertToPng(file)).rejects.toMatchObject({ code: 'UNSUPPORTED_FORMAT' });
 });
 
 it('reports a grid with a missing row as CORRUPT_FILE', async () => {
-  await expect(convertToPng(encodeHeifFile(await createGrid(2, 2, 2)))).rejects.toMatchObject({ code: 'CORRUPT_FILE' });
+  await expect(convertToPng(encodeHeicFile(await createGrid(2, 2, 2)))).rejects.toMatchObject({ code: 'CORRUPT_FILE' });
 });
 
 it('reports a grid with an empty tile as CORRUPT_FILE', async () => {
@@ -159,7 +159,7 @@ it('reports a grid with an empty tile as CORRUPT_FILE', async () => {
     index === 2 ? { ...item, data: Buffer.alloc(0) } : item,
   );
 
-  await expect(convertToPng(encodeHeifFile(items))).rejects.toMatchObject({ code: 'CORRUPT_FILE' });
+  await expect(convertToPng(encodeHeicFile(items))).rejects.toMatchObject({ code: 'CORRUPT_FILE' });
 });
 
 it('reports a damaged HEVC slice as CORRUPT_FILE', async () => {
@@ -171,7 +171,7 @@ it('reports a damaged HEVC slice as CORRUPT_FILE', async () => {
 });
 
 it('reports a clean aperture outside the image as CORRUPT_FILE', async () => {
-  const file = encodeHeifFile([await createQuadrantsItem([encodeClap(320, 240, 10, 0)])]);
+  const file = encodeHeicFile([await createQuadrantsItem([encodeClap(320, 240, 10, 0)])]);
 
   await expect(convertToPng(file)).rejects.toMatchObject({ code: 'CORRUPT_FILE' });
 });

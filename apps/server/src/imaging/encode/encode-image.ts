@@ -5,12 +5,13 @@ import { selectMetadata } from '../metadata/select-metadata';
 import { writeMetadata } from '../metadata/write-metadata';
 import { getOutputNotices } from '../output';
 import type { EncodedImage, SourceImage } from '../types';
+import { encodeAvif } from './avif';
 import { encodeBmp } from './bmp';
 import type { EncodeOptions, Encoder } from './encoder';
 import { encodeEps } from './eps';
 import { encodeIco } from './ico';
 import { encodePng } from './png';
-import { encodeAvif, encodeGif, encodeJpeg, encodeTiff, encodeWebp } from './sharp-formats';
+import { encodeGif, encodeJpeg, encodeTiff, encodeWebp } from './sharp-formats';
 import { encodeSvg } from './svg';
 
 const ENCODERS: Record<ConvertFormat, Encoder> = {

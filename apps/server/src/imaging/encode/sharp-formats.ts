@@ -26,18 +26,6 @@ export async function encodeWebp(source: SourceImage, options: EncoderOptions, s
   return (await renderPipeline(pipeline, signal)).data;
 }
 
-export async function encodeAvif(source: SourceImage, options: EncoderOptions, signal: AbortSignal): Promise<Buffer> {
-  const quality = options.quality ?? FORMAT_CAPABILITIES.avif.defaultQuality;
-  const pipeline = createPipeline(source, options).avif({
-    quality,
-    chromaSubsampling: getChromaSubsampling(quality),
-    // Effort 3 takes 8 times as long as effort 0 and writes up to 20% fewer bytes at the same perceptual score.
-    effort: isSmall(options) ? 3 : 0,
-    tune: 'ssim',
-  });
-  return (await renderPipeline(pipeline, signal)).data;
-}
-
 export async function encodeGif(source: SourceImage, options: EncoderOptions, signal: AbortSignal): Promise<Buffer> {
   const pipeline = createPipeline(source, options).gif({ effort: isSmall(options) ? 7 : 1, keepDuplicateFrames: true });
   return (await renderPipeline(pipeline, signal)).data;
@@ -48,7 +36,7 @@ export async function encodeTiff(source: SourceImage, options: EncoderOptions, s
   return (await renderPipeline(pipeline, signal)).data;
 }
 
-function isSmall({ size }: EncoderOptions): boolean {
+export function isSmall({ size }: EncoderOptions): boolean {
   return size.width * size.height <= MAX_SMALL_PIXEL_COUNT;
 }
 
