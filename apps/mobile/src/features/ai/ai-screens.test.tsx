@@ -73,6 +73,19 @@ describe('Text to Image', () => {
     expect(await screen.findByRole('heading', { name: 'Pixmill' })).toBeOnTheScreen();
   });
 
+  it('asks before discarding text whose submission the Paywall blocked', async () => {
+    const { standIn } = await renderApp({ toolId: 'text_to_image' });
+    await typePrompt('A lighthouse');
+    await waitUntilSubmittable();
+    standIn.tasks.initialUsedUnits = 28;
+    fireEvent.press(screen.getByTestId('submit'));
+    await pressButton('Close');
+
+    await pressButton('Back');
+
+    expect(await screen.findByText('Discard your description?')).toBeOnTheScreen();
+  });
+
   it('leaves without asking if the prompt is an example', async () => {
     await renderApp({ toolId: 'text_to_image' });
     await pressButton('A mountain lake at sunset');

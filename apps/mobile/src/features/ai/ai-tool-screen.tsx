@@ -6,6 +6,8 @@ import { Keyboard } from 'react-native';
 
 import { Banner } from '@/components/ui/banner';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
+import { getPrompt } from '@/features/jobs/job';
+import { useJobStore } from '@/features/jobs/job-store';
 import { useQuota } from '@/features/quota/use-quota';
 import { ToolScreen } from '@/features/tool-screen/tool-screen';
 
@@ -16,24 +18,20 @@ interface AiToolScreenProps extends Omit<ComponentProps<typeof ToolScreen>, 'foo
 }
 
 /** A tool screen with a prompt. It blocks submission without a model server, and asks before typed text is lost. */
-export function AiToolScreen({ promptField, isValid, onSubmit, ...props }: AiToolScreenProps): ReactElement {
+export function AiToolScreen({ promptField, isValid, ...props }: AiToolScreenProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { quota } = useQuota();
   const prompt = promptField.value.trim();
-  const [submittedPrompt, setSubmittedPrompt] = useState(prompt);
+  // A submission that the Paywall blocks creates no job, so its prompt exists only in this form.
+  const isInHistory = useJobStore(({ jobsById }) => Object.values(jobsById).some((job) => getPrompt(job) === prompt));
   const [blockedAction, setBlockedAction] = useState<NavigationAction>();
-  const disposablePrompts = ['', submittedPrompt, ...promptField.examples.map(({ text }) => text)];
+  const isExample = promptField.examples.some(({ text }) => text === prompt);
 
-  usePreventRemove(!disposablePrompts.includes(prompt), ({ data }) => {
+  usePreventRemove(prompt !== '' && !isExample && !isInHistory, ({ data }) => {
     Keyboard.dismiss();
     setBlockedAction(data.action);
   });
-
-  function submitPrompt(): Promise<void> {
-    setSubmittedPrompt(prompt);
-    return onSubmit();
-  }
 
   return (
     <ToolScreen
@@ -44,7 +42,6 @@ export function AiToolScreen({ promptField, isValid, onSubmit, ...props }: AiToo
         )
       }
       isValid={isValid && quota?.aiAvailable === true}
-      onSubmit={submitPrompt}
     >
       <PromptCard {...promptField} />
       <ConfirmSheet

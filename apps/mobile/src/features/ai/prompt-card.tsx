@@ -2,7 +2,7 @@ import { PROMPT_LENGTH_RANGE } from '@pixmill/contract/limits';
 import X from 'lucide-react-native/icons/x';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextInput, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/ui/card';
 import { Divider } from '@/components/ui/divider';
@@ -10,8 +10,8 @@ import { FieldError } from '@/components/ui/field-error';
 import { FieldLabel } from '@/components/ui/field-label';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
+import { TextField } from '@/components/ui/text-field';
 import { Touchable } from '@/components/ui/touchable';
-import { createThemedStyles, useTheme } from '@/theme/theme';
 import { SIZES, SPACING } from '@/theme/tokens';
 import { TEXT_VARIANTS, useTextStyle } from '@/theme/typography';
 
@@ -31,8 +31,6 @@ interface PromptCardProps {
 
 export function PromptCard({ label, placeholder, examples, value, onChange }: PromptCardProps): ReactElement {
   const { t } = useTranslation();
-  const { colors, isRtl } = useTheme();
-  const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
   const variant = value.length > MAX_LARGE_PROMPT_LENGTH ? 'body' : 'title';
   const textStyle = useTextStyle(variant, '400');
@@ -59,20 +57,18 @@ export function PromptCard({ label, placeholder, examples, value, onChange }: Pr
         </View>
         <View style={styles.inputRow}>
           {/* There is no maxLength, which would cut a pasted text without saying so. */}
-          <TextInput
+          <TextField
             aria-label={label}
             value={value}
             onChangeText={onChange}
             onFocus={() => setIsFocused(true)}
             onBlur={() => setIsFocused(false)}
             placeholder={placeholder}
-            placeholderTextColor={colors.textSecondary}
-            selectionColor={colors.accent}
             multiline
             enterKeyHint="done"
             submitBehavior="blurAndSubmit"
             maxFontSizeMultiplier={TEXT_VARIANTS[variant].maxFontScale}
-            style={[textStyle, styles.input, isRtl && styles.rightToLeftInput]}
+            style={[textStyle, styles.input]}
           />
           {value !== '' && (
             <Touchable aria-label={t('ai.clear')} onPress={() => onChange('')} style={styles.clearButton}>
@@ -100,7 +96,7 @@ export function PromptCard({ label, placeholder, examples, value, onChange }: Pr
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const styles = StyleSheet.create({
   field: { gap: SPACING.sm },
   heading: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: SPACING.md },
   label: { flexShrink: 1 },
@@ -110,13 +106,8 @@ const useStyles = createThemedStyles((colors) => ({
     minHeight: 88,
     maxHeight: 200,
     padding: 0,
-    color: colors.text,
     textAlignVertical: 'top',
-    outlineWidth: 0,
-    outlineStyle: 'solid',
   },
-  // Unlike Text, a TextInput does not mirror its alignment.
-  rightToLeftInput: { textAlign: 'right' },
   clearButton: {
     width: SIZES.touchTarget,
     height: SIZES.touchTarget,
@@ -125,4 +116,4 @@ const useStyles = createThemedStyles((colors) => ({
     marginTop: -SPACING.sm,
     marginEnd: -SPACING.md,
   },
-}));
+});

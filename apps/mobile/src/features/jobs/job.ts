@@ -73,6 +73,15 @@ export function isCombinedPdf(job: Job): boolean {
   return job.tool === 'pdf' && job.options.combine;
 }
 
+/** Returns whether the tool's output replaces its input, so that a smaller size is a saving. */
+export function isInputReplaced({ tool }: Job): boolean {
+  return tool === 'convert' || tool === 'compress' || tool === 'resize';
+}
+
+export function getPrompt(job: Job): string | undefined {
+  return job.tool === 'ai_edit' || job.tool === 'text_to_image' ? job.options.prompt : undefined;
+}
+
 export function getOutputs(job: Job): JobOutput[] {
   return job.items.flatMap((item) => item.output ?? []);
 }
