@@ -71,6 +71,26 @@ describe('Job Progress', () => {
     expect(await screen.findByRole('heading', { name: 'Cancelled' })).toBeOnTheScreen();
   });
 
+  it('names the target format in its title', async () => {
+    const { standIn } = await renderConvertForm(['photo.jpg']);
+    standIn.faults.holdStage('processing');
+
+    pressSubmit();
+
+    expect(await screen.findByRole('heading', { name: 'Convert to JPG' })).toBeOnTheScreen();
+  });
+
+  it('retries a failed file while another is still processing', async () => {
+    const { standIn } = await renderConvertForm(['photo.jpg', 'quadrants.png']);
+    standIn.faults.failNext('upload', 'disconnect');
+    standIn.faults.holdStage('processing');
+    pressSubmit();
+
+    await pressButton(/^Retry/);
+
+    await waitFor(() => expect(screen.getAllByText('Processing')).toHaveLength(2));
+  });
+
   it('finishes and announces a job whose screen was left', async () => {
     const { standIn } = await renderConvertForm(['photo.jpg']);
     const release = standIn.faults.holdStage('processing');

@@ -10,9 +10,10 @@ import { useFormatters } from '@/i18n/use-formatters';
 import type { RootScreenProps } from '@/navigation/routes';
 
 import { ITEM_TEXT_INSET } from './item-row';
-import { getThumbnailPath } from './job';
+import { getThumbnailPath, isCombinedPdf } from './job';
 import { JobBackdrop } from './job-backdrop';
 import { useJobRunner } from './job-runner-context';
+import { getJobTitle } from './job-title';
 import { ProgressRow } from './progress-row';
 import { ProgressSummary } from './progress-summary';
 import { useJobRoute } from './use-job-route';
@@ -27,7 +28,7 @@ export function JobProgressScreen({ route }: RootScreenProps<'JobProgress'>): Re
   const inputBytes = job.items.reduce((sum, { input }) => sum + (input?.sizeBytes ?? 0), 0);
   return (
     <Screen
-      title={t(`tools.${job.tool}.name`)}
+      title={getJobTitle(t, job)}
       subtitle={
         inputBytes > 0
           ? `${t('common.fileCount', { count: job.items.length })} · ${formatBytes(inputBytes)}`
@@ -41,7 +42,7 @@ export function JobProgressScreen({ route }: RootScreenProps<'JobProgress'>): Re
         {job.items.map((item, index) => (
           <Fragment key={item.id}>
             {index > 0 && <Divider startInset={ITEM_TEXT_INSET} />}
-            <ProgressRow jobId={job.id} tool={job.tool} item={item} />
+            <ProgressRow jobId={job.id} tool={job.tool} item={item} isRetryable={!isCombinedPdf(job)} />
           </Fragment>
         ))}
       </Card>

@@ -1,12 +1,12 @@
-import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { useIsTablet } from '@/components/layout/use-is-tablet';
 import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { ProgressRing } from '@/components/ui/progress-ring';
+import { ScaledImage } from '@/components/ui/scaled-image';
 import { Text } from '@/components/ui/text';
 import { TOOL_CATALOG } from '@/features/tool-screen/tool-catalog';
 import { useFormatters } from '@/i18n/use-formatters';
@@ -14,7 +14,7 @@ import { useServices } from '@/services/services-context';
 import { createThemedStyles } from '@/theme/theme';
 import { DURATIONS_MS, RADII, SPACING } from '@/theme/tokens';
 
-import { isCombinedPdf, isItemFinished, type Job } from './job';
+import { getPrompt, isCombinedPdf, isItemFinished, type Job } from './job';
 import { useJobProgress } from './progress-store';
 
 const TABLET_RING_SIZE = 260;
@@ -36,6 +36,7 @@ export function ProgressSummary({ job }: { job: Job }): ReactElement {
   const pictureSize = ringSize - 2 * (RING_STROKE + RING_GAP);
   const doneCount = job.items.filter((item) => item.state === 'done').length;
   const hasSeveralOutputs = job.items.length > 1 && !isCombinedPdf(job);
+  const prompt = getPrompt(job);
   return (
     <Card style={[styles.card, isTablet && styles.tabletCard]}>
       <View
@@ -50,12 +51,7 @@ export function ProgressSummary({ job }: { job: Job }): ReactElement {
         <ProgressRing progress={progress} size={ringSize} strokeWidth={RING_STROKE}>
           <View aria-hidden style={[styles.picture, { width: pictureSize, height: pictureSize }]}>
             {thumbnailPath ? (
-              <Image
-                source={{ uri: files.getUri(thumbnailPath) }}
-                cachePolicy="memory"
-                transition={DURATIONS_MS.long}
-                style={StyleSheet.absoluteFill}
-              />
+              <ScaledImage uri={files.getUri(thumbnailPath)} transition={DURATIONS_MS.long} />
             ) : (
               <Icon icon={TOOL_CATALOG[job.tool].icon} size={ringSize / 4} color="accent" />
             )}
@@ -70,9 +66,9 @@ export function ProgressSummary({ job }: { job: Job }): ReactElement {
           {t('jobs.doneCount', { done: doneCount, total: job.items.length })}
         </Text>
       )}
-      {(job.tool === 'ai_edit' || job.tool === 'text_to_image') && (
+      {prompt !== undefined && (
         <Text color="textSecondary" isCentered numberOfLines={3}>
-          {job.options.prompt}
+          {prompt}
         </Text>
       )}
     </Card>

@@ -42,8 +42,10 @@ export class JobRun {
   private readonly options: JobRunOptions;
   private readonly controller = new AbortController();
   /** Aborts after a 402, which fails the items that have not been charged yet. */
-  private readonly quotaController = new AbortController();
+  private quotaController = new AbortController();
   private readonly chargedItemIds = new Set<string>();
+  /** One entry for each group and for each retried item. */
+  private readonly attempts: Promise<void>[] = [];
 
   constructor(job: ServerJob, options: JobRunOptions) {
     this.job = job;
@@ -69,11 +71,26 @@ export class JobRun {
     if (isCombinedPdf(this.job) && items.length < this.job.items.length)
       return this.failItems(items, 'OTHER_PAGE_FAILED');
     const groups = isCombinedPdf(this.job) ? [items] : items.map((item): ItemGroup => [item]);
-    await Promise.all(groups.map((group) => this.processGroup(group).catch((error) => this.failGroup(group, error))));
+    for (const group of groups) this.startAttempt(group, this.options.restartsFailedTasks);
+    // The iteration includes the attempts that `retryItem` adds in the meantime.
+    for (const attempt of this.attempts) await attempt;
   }
 
-  private async processGroup(group: ItemGroup): Promise<void> {
-    const { tasks, restartsFailedTasks } = this.options;
+  /** Processes `item` again while other items are running. The caller has reset its state to `queued`. */
+  retryItem(item: JobItem): void {
+    // The allowance can have been raised since the 402.
+    if (this.quotaController.signal.aborted) this.quotaController = new AbortController();
+    this.chargedItemIds.delete(item.id);
+    setItemProgress(this.job.id, item.id, { state: 'queued', fraction: 0 });
+    this.startAttempt([item], true);
+  }
+
+  private startAttempt(group: ItemGroup, restartsFailedTasks: boolean): void {
+    this.attempts.push(this.processGroup(group, restartsFailedTasks).catch((error) => this.failGroup(group, error)));
+  }
+
+  private async processGroup(group: ItemGroup, restartsFailedTasks: boolean): Promise<void> {
+    const { tasks } = this.options;
     const { signal } = this.controller;
     const [leadItem] = group;
     const reportProgress = (progress: ItemProgress): void => this.reportProgress(group, progress);
@@ -108,7 +125,9 @@ export class JobRun {
     const order = uploads.flatMap((upload) => (upload.status === 'fulfilled' ? upload.value : []));
     const [taskId] = order;
     if (taskId === undefined || order.length < group.length) {
-      await this.failItems(group, 'OTHER_PAGE_FAILED');
+      // An item whose upload failed can already have been retried, so only the others are changed.
+      const uploadedItems = group.filter((_, index) => uploads[index]?.status === 'fulfilled');
+      await this.failItems(uploadedItems, 'OTHER_PAGE_FAILED');
       return undefined;
     }
 
@@ -179,12 +198,13 @@ export class JobRun {
     if (!failedPage) return this.failItems(group, errorCode);
     // Without its task id, Retry uploads this page again and reuses the others.
     await this.updateItems([failedPage], { state: 'failed', errorCode, remoteTaskId: undefined });
-    await this.failItems(group, 'OTHER_PAGE_FAILED');
+    const otherPages = group.filter(({ id }) => id !== failedPage.id);
+    await this.failItems(otherPages, 'OTHER_PAGE_FAILED');
   }
 
   private async failGroup(group: ItemGroup, error: unknown): Promise<void> {
     if (hasErrorCode(error, 'QUOTA') && !this.quotaController.signal.aborted && !this.isAborted) {
-      const unchargedItems = this.job.items.filter(
+      const unchargedItems = this.getLatestItems(this.job.items).filter(
         (item) => !isItemFinished(item) && !this.chargedItemIds.has(item.id),
       );
       this.quotaController.abort();

@@ -101,20 +101,23 @@ export class JobRunner {
     return jobId;
   }
 
-  /** Runs the failed items of a finished job again: all of them, or only `itemId` unless the job is a combined PDF. */
+  /** Runs failed items again: all of them, or only `itemId`. A combined PDF is retried whole, once it has ended. */
   retryJob(jobId: string, itemId?: string): void {
     const job = getJob(jobId);
-    if (job?.state !== 'failed' && job?.state !== 'partial') return;
+    const run = this.runs.get(jobId)?.run;
+    if (!job || job.state === 'cancelled' || (run && isCombinedPdf(job))) return;
     const includesAllItems = itemId === undefined || isCombinedPdf(job);
-    const itemIds = job.items
-      .filter((item) => item.state === 'failed' && (includesAllItems || item.id === itemId))
-      .map((item) => item.id);
+    const items = job.items.filter((item) => item.state === 'failed' && (includesAllItems || item.id === itemId));
+    if (items.length === 0) return;
+
+    const itemIds = items.map(({ id }) => id);
     void this.saveJob({
       ...patchItems(job, itemIds, { state: 'queued', errorCode: undefined }),
-      state: 'queued',
+      state: run ? job.state : 'queued',
       finishedAt: undefined,
     });
-    this.runJob(jobId, { restartsFailedTasks: true });
+    if (!run) return this.runJob(jobId, { restartsFailedTasks: true });
+    for (const item of items) run.retryItem(item);
   }
 
   /** Ends an active job at once and keeps its finished outputs. Resolves when the server has been told to delete. */

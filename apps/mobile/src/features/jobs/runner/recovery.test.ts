@@ -71,6 +71,65 @@ describe('retry', () => {
     expect(listItemOutcomes(id)).toEqual(['NETWORK', 'done']);
   });
 
+  it('runs a failed item again while another is still processing, and ends the job after both', async () => {
+    const { submitJob, standIn, runner } = await startRunner();
+    standIn.faults.failNext('upload', 'disconnect');
+    const releaseProcessing = standIn.faults.holdStage('processing');
+    const jobId = await submitJob(['a.jpg', 'b.jpg']);
+    await waitUntil(() => listItemOutcomes(jobId).sort().join() === 'NETWORK,processing');
+    const releaseUpload = standIn.faults.holdStage('upload');
+
+    runner.retryJob(jobId);
+    releaseProcessing();
+    await waitUntil(() => listItemOutcomes(jobId).sort().join() === 'done,uploading');
+    releaseUpload();
+
+    expect((await waitForJobEnd(jobId)).state).toBe('completed');
+  });
+
+  it('charges once for a double Retry during the job', async () => {
+    const { submitJob, standIn, runner } = await startRunner();
+    standIn.faults.failNext('upload', 'disconnect');
+    const release = standIn.faults.holdStage('processing');
+    const jobId = await submitJob(['a.jpg', 'b.jpg']);
+    await waitUntil(() => listItemOutcomes(jobId).includes('NETWORK'));
+
+    runner.retryJob(jobId);
+    runner.retryJob(jobId);
+    release();
+    await waitForJobEnd(jobId);
+
+    expect(standIn.tasks.chargedUnits).toBe(2);
+  });
+
+  it('runs an item that exceeded the quota during the job, once the allowance has been raised', async () => {
+    const { submitJob, standIn, runner } = await startRunner();
+    standIn.tasks.initialUsedUnits = 29;
+    const release = standIn.faults.holdStage('processing');
+    const jobId = await submitJob(['a.jpg', 'b.jpg']);
+    await waitUntil(() => listItemOutcomes(jobId).includes('QUOTA'));
+    standIn.tasks.initialUsedUnits = 0;
+
+    runner.retryJob(jobId);
+    release();
+
+    expect((await waitForJobEnd(jobId)).state).toBe('completed');
+  });
+
+  it('refunds a retried item when the job is cancelled', async () => {
+    const { submitJob, standIn, runner } = await startRunner();
+    standIn.faults.failNext('upload', 'disconnect');
+    standIn.faults.holdStage('processing');
+    const jobId = await submitJob(['a.jpg', 'b.jpg']);
+    await waitUntil(() => listItemOutcomes(jobId).includes('NETWORK'));
+    runner.retryJob(jobId);
+    await waitUntil(() => standIn.tasks.chargedUnits === 2);
+
+    await runner.cancelJob(jobId);
+
+    expect(standIn.tasks.chargedUnits).toBe(0);
+  });
+
   it('works after a restart, when the picked files are gone', async () => {
     const context = await startRunner();
     context.standIn.faults.failNext('upload', 'disconnect');
