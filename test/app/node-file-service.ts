@@ -1,6 +1,7 @@
-import { existsSync } from 'node:fs';
+import { createReadStream, existsSync } from 'node:fs';
 import { copyFile, mkdir, readdir, readFile, rename, rm, stat, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
+import { buffer } from 'node:stream/consumers';
 import { fileURLToPath, pathToFileURL } from 'node:url';
 
 import axios, { isAxiosError } from 'axios';
@@ -52,7 +53,7 @@ export function createNodeFileService(rootDirectory: string): NodeFileService {
     getSize: async (path) => (existsSync(resolvePath(path)) ? measureTree(resolvePath(path)) : undefined),
     listDirectory: async (path) => (existsSync(resolvePath(path)) ? readdir(resolvePath(path)) : []),
     readBytes: async (path, offset, length) =>
-      new Uint8Array((await readFile(resolvePath(path))).subarray(offset, offset + length)),
+      new Uint8Array(await buffer(createReadStream(resolvePath(path), { start: offset, end: offset + length - 1 }))),
     async createUploadBody(path, mimeType) {
       const body = new FormData();
       body.append('file', new Blob([new Uint8Array(await readFile(resolvePath(path)))], { type: mimeType }), 'upload');

@@ -1,6 +1,5 @@
 import { computePageLayout, type PageLayout, type PageOptions } from '@pixmill/contract/pdf-layout';
 import type { Dimensions } from '@pixmill/contract/resize';
-import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -9,6 +8,7 @@ import Animated from 'react-native-reanimated';
 import { BlurredFill } from '@/components/layout/blurred-fill';
 import { PreviewFrame } from '@/components/layout/preview-frame';
 import { useIsTablet } from '@/components/layout/use-is-tablet';
+import { ScaledImage } from '@/components/ui/scaled-image';
 import type { InputFile } from '@/features/picker/input-file';
 import { fitDimensions, useAnimatedDimensions } from '@/features/tool-screen/animated-dimensions';
 import { useFormatters } from '@/i18n/use-formatters';
@@ -42,13 +42,7 @@ function Paper({ uri, layout: { page, marginMm }, bounds, stackedCount }: PaperP
       <View style={[styles.paper, { padding: (marginMm * size.width) / page.width }]}>
         <View style={styles.printArea}>
           {marginMm > 0 && <View style={styles.guide} />}
-          <Image
-            source={{ uri }}
-            contentFit="contain"
-            cachePolicy="memory"
-            autoplay={false}
-            style={StyleSheet.absoluteFill}
-          />
+          <ScaledImage uri={uri} contentFit="contain" autoplay={false} />
         </View>
       </View>
     </Animated.View>

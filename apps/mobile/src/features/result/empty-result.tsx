@@ -14,9 +14,10 @@ import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { Thumbnail } from '@/components/ui/thumbnail';
 import { getErrorMessage } from '@/features/jobs/error-message';
-import { getFailedItems, getThumbnailPath, isCombinedPdf, type Job } from '@/features/jobs/job';
+import { getFailedItems, getPrompt, getThumbnailPath, isCombinedPdf, type Job } from '@/features/jobs/job';
 import { JobBackdrop } from '@/features/jobs/job-backdrop';
 import { useJobRunner } from '@/features/jobs/job-runner-context';
+import { getJobTitle } from '@/features/jobs/job-title';
 import { TOOL_CATALOG } from '@/features/tool-screen/tool-catalog';
 import { useIsConnected } from '@/services/api-context';
 import { useServices } from '@/services/services-context';
@@ -97,10 +98,17 @@ export function EmptyResult({ job }: { job: Job }): ReactElement {
   const navigation = useNavigation();
   const isCancelled = job.state === 'cancelled';
   const listsFiles = !isCancelled && job.items.length > 1;
-  const batchDescription = isCombinedPdf(job) ? t('result.pdfNotCreated') : t('result.originalsUnchanged');
+  const prompt = getPrompt(job);
+
+  function getDescription(): string {
+    if (isCancelled) return t('result.cancelledDescription');
+    if (!listsFiles) return getErrorMessage(t, job.items[0]?.errorCode);
+    return isCombinedPdf(job) ? t('result.pdfNotCreated') : t('result.originalsUnchanged');
+  }
+
   return (
     <Screen
-      title={t(`tools.${job.tool}.name`)}
+      title={getJobTitle(t, job)}
       subtitle={job.items.length > 1 ? t('common.fileCount', { count: job.items.length }) : undefined}
       actions={<JobMenu jobId={job.id} />}
       backdrop={<JobBackdrop thumbnailPath={getThumbnailPath(job)} />}
@@ -115,17 +123,11 @@ export function EmptyResult({ job }: { job: Job }): ReactElement {
       <EmptyState
         artwork={<OutcomeArtwork job={job} />}
         title={isCancelled ? t('history.cancelled') : t('result.failedTitle')}
-        description={
-          isCancelled
-            ? t('result.cancelledDescription')
-            : listsFiles
-              ? batchDescription
-              : getErrorMessage(t, job.items[0]?.errorCode)
-        }
+        description={getDescription()}
       >
-        {(job.tool === 'ai_edit' || job.tool === 'text_to_image') && (
+        {prompt !== undefined && (
           <Text variant="label" isCentered numberOfLines={4} style={styles.prompt}>
-            {job.options.prompt}
+            {prompt}
           </Text>
         )}
       </EmptyState>

@@ -11,7 +11,7 @@ import { getErrorMessage } from '@/features/jobs/error-message';
 import { ItemRow } from '@/features/jobs/item-row';
 import { getFailedItems, isCombinedPdf, type Job } from '@/features/jobs/job';
 import { useJobRunner } from '@/features/jobs/job-runner-context';
-import { isolateText } from '@/i18n/formatters';
+import { RetryItemButton } from '@/features/jobs/retry-item-button';
 import { useIsConnected } from '@/services/api-context';
 import { SPACING } from '@/theme/tokens';
 
@@ -23,7 +23,6 @@ export function FailureCard({ job }: { job: Job }): ReactElement {
   const failedItems = getFailedItems(job);
   const reasons = [...new Set(failedItems.map((item) => getErrorMessage(t, item.errorCode)))];
   const canRetryItems = !isCombinedPdf(job);
-  const retryProps = { icon: RotateCw, variant: 'secondary', size: 'small', isDisabled: !isConnected } as const;
 
   return (
     <Card style={styles.card}>
@@ -32,7 +31,14 @@ export function FailureCard({ job }: { job: Job }): ReactElement {
           {t('result.failedCount', { count: failedItems.length })}
         </Text>
         {job.state === 'partial' && failedItems.length > 1 && (
-          <Button {...retryProps} label={t('result.retryAll')} onPress={() => runner.retryJob(job.id)} />
+          <Button
+            label={t('result.retryAll')}
+            icon={RotateCw}
+            variant="secondary"
+            size="small"
+            isDisabled={!isConnected}
+            onPress={() => runner.retryJob(job.id)}
+          />
         )}
       </View>
       {reasons.map((reason, index) => (
@@ -44,20 +50,14 @@ export function FailureCard({ job }: { job: Job }): ReactElement {
             </Text>
             {failedItems
               .filter((item) => getErrorMessage(t, item.errorCode) === reason)
-              .map((item) => {
-                const name = item.input?.name ?? '';
-                const retryButton = (
-                  <Button
-                    {...retryProps}
-                    icon={undefined}
-                    label={t('common.retry')}
-                    accessibilityLabel={t('result.retryFile', { name: isolateText(name) })}
-                    onPress={() => runner.retryJob(job.id, item.id)}
-                    style={styles.retryButton}
-                  />
-                );
-                return <ItemRow key={item.id} item={item} title={name} accessory={canRetryItems && retryButton} />;
-              })}
+              .map((item) => (
+                <ItemRow
+                  key={item.id}
+                  item={item}
+                  title={item.input?.name ?? ''}
+                  accessory={canRetryItems && <RetryItemButton jobId={job.id} item={item} />}
+                />
+              ))}
           </View>
         </Fragment>
       ))}
@@ -76,5 +76,4 @@ const styles = StyleSheet.create({
   },
   shrinking: { flexShrink: 1 },
   laterGroup: { paddingTop: SPACING.sm },
-  retryButton: { maxWidth: '55%' },
 });

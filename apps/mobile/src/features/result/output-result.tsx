@@ -8,7 +8,16 @@ import { useTranslation } from 'react-i18next';
 
 import { Screen } from '@/components/layout/screen';
 import { ActionTile, ActionTileRow } from '@/components/ui/action-tile';
-import { getOutputs, isCombinedPdf, type Job, type JobItem, type JobOutput, sumJobSizes } from '@/features/jobs/job';
+import {
+  getOutputs,
+  getPrompt,
+  isCombinedPdf,
+  isInputReplaced,
+  type Job,
+  type JobItem,
+  type JobOutput,
+  sumJobSizes,
+} from '@/features/jobs/job';
 import { JobBackdrop } from '@/features/jobs/job-backdrop';
 import type { InputFile } from '@/features/picker/input-file';
 import { ChooseToolSheet } from '@/features/tool-screen/choose-tool-sheet';
@@ -38,7 +47,7 @@ function useSubtitle(job: Job): string {
   if (count < job.items.length && !isCombinedPdf(job))
     return t('jobs.doneCount', { done: count, total: job.items.length });
   const { inputBytes, outputBytes } = sumJobSizes(job);
-  const showsSavings = outputBytes < inputBytes && ['convert', 'compress', 'resize'].includes(job.tool);
+  const showsSavings = isInputReplaced(job) && outputBytes < inputBytes;
   const size = showsSavings
     ? t('result.smallerBy', { size: formatBytes(inputBytes - outputBytes) })
     : formatBytes(outputBytes);
@@ -63,6 +72,7 @@ export function OutputResult({ job, item, output, onSelectItem }: OutputResultPr
   const outputs = getOutputs(job);
   const isBatch = outputs.length > 1;
   const hasFailures = job.state === 'partial';
+  const prompt = getPrompt(job);
 
   async function chooseTool(chosenOutputs: JobOutput[]): Promise<void> {
     const inputs = await copyAsInputs(chosenOutputs);
@@ -109,7 +119,7 @@ export function OutputResult({ job, item, output, onSelectItem }: OutputResultPr
       {hasFailures && <OfflineBanner />}
       {hasFailures && <FailureCard job={job} />}
       <OutputNotices job={job} item={item} />
-      {(job.tool === 'ai_edit' || job.tool === 'text_to_image') && <PromptCard job={job} prompt={job.options.prompt} />}
+      {prompt !== undefined && <PromptCard job={job} prompt={prompt} />}
       <SizeCard job={job} item={item} output={output} />
       <ActionTileRow>
         {outputs.every(canSaveToPhotos) && (

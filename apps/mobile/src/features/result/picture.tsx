@@ -1,11 +1,10 @@
-import { Image, type ImageProps } from 'expo-image';
-import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import type { ComponentProps, ReactElement } from 'react';
 
 import { Checkerboard } from '@/components/ui/checkerboard';
+import { ScaledImage } from '@/components/ui/scaled-image';
 import { useServices } from '@/services/services-context';
 
-interface PictureProps extends Pick<ImageProps, 'contentFit' | 'allowDownscaling' | 'onError'> {
+interface PictureProps extends Omit<ComponentProps<typeof ScaledImage>, 'uri'> {
   /** A storage path, whose extension is the file's format. */
   path: string;
 }
@@ -16,13 +15,7 @@ export function Picture({ path, contentFit = 'contain', ...imageProps }: Picture
   return (
     <>
       {!path.endsWith('.jpg') && <Checkerboard />}
-      <Image
-        source={{ uri }}
-        contentFit={contentFit}
-        cachePolicy="memory"
-        style={StyleSheet.absoluteFill}
-        {...imageProps}
-      />
+      <ScaledImage uri={uri} contentFit={contentFit} {...imageProps} />
     </>
   );
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Screen } from '@/components/layout/screen';
 import { isJobActive } from '@/features/jobs/job';
+import { getJobTitle } from '@/features/jobs/job-title';
 import { useJobRoute } from '@/features/jobs/use-job-route';
 import type { RootScreenProps } from '@/navigation/routes';
 
@@ -15,7 +16,7 @@ export function ResultScreen({ route }: RootScreenProps<'Result'>): ReactElement
   const job = useJobRoute(route.params.jobId, 'Result');
   const [selectedItemId, setSelectedItemId] = useState<string>();
   // The screen is on its way out after Delete or Retry.
-  if (!job || isJobActive(job)) return <Screen title={job ? t(`tools.${job.tool}.name`) : t('result.files')} />;
+  if (!job || isJobActive(job)) return <Screen title={job ? getJobTitle(t, job) : t('result.files')} />;
 
   const item = job.items.find(({ id }) => id === selectedItemId) ?? job.items.find(({ output }) => output);
   if (!item?.output) return <EmptyResult job={job} />;

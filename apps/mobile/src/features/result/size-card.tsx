@@ -6,7 +6,14 @@ import { Card } from '@/components/ui/card';
 import { Metric } from '@/components/ui/metric';
 import { ProgressBar } from '@/components/ui/progress-bar';
 import { Text } from '@/components/ui/text';
-import { isCombinedPdf, type Job, type JobItem, type JobOutput, sumJobSizes } from '@/features/jobs/job';
+import {
+  isCombinedPdf,
+  isInputReplaced,
+  type Job,
+  type JobItem,
+  type JobOutput,
+  sumJobSizes,
+} from '@/features/jobs/job';
 import { getDimensions } from '@/features/picker/get-dimensions';
 import { useFormatters } from '@/i18n/use-formatters';
 import { SPACING } from '@/theme/tokens';
@@ -22,7 +29,7 @@ export function SizeCard({ job, item, output }: SizeCardProps): ReactElement {
   const { t } = useTranslation();
   const { splitBytes, formatChange, formatDimensions } = useFormatters();
   const inputBytes = isCombinedPdf(job) ? sumJobSizes(job).inputBytes : item.input?.sizeBytes;
-  const isSmaller = inputBytes !== undefined && output.sizeBytes < inputBytes;
+  const showsSavings = isInputReplaced(job) && inputBytes !== undefined && output.sizeBytes < inputBytes;
   const dimensions = output.format === 'pdf' ? undefined : getDimensions(output);
   const details = [
     output.format.toUpperCase(),
@@ -37,19 +44,21 @@ export function SizeCard({ job, item, output }: SizeCardProps): ReactElement {
         <View style={styles.metrics}>
           <Metric label={t('result.before')} {...splitBytes(inputBytes)} color="textSecondary" style={styles.metric} />
           <Metric label={t('result.after')} {...splitBytes(output.sizeBytes)} style={styles.metric} />
-          <Text
-            variant="heading"
-            color={isSmaller ? 'success' : 'textSecondary'}
-            maxFontSizeMultiplier={1.3}
-            style={styles.change}
-          >
-            {formatChange(inputBytes, output.sizeBytes)}
-          </Text>
+          {isInputReplaced(job) && (
+            <Text
+              variant="heading"
+              color={showsSavings ? 'success' : 'textSecondary'}
+              maxFontSizeMultiplier={1.3}
+              style={styles.change}
+            >
+              {formatChange(inputBytes, output.sizeBytes)}
+            </Text>
+          )}
         </View>
       ) : (
         <Metric label={t('result.size')} {...splitBytes(output.sizeBytes)} />
       )}
-      {isSmaller && <ProgressBar progress={output.sizeBytes / inputBytes} color="success" />}
+      {showsSavings && <ProgressBar progress={output.sizeBytes / inputBytes} color="success" />}
       <View style={styles.details}>
         <Text variant="label" weight="500" numberOfLines={1} ellipsizeMode="middle">
           {output.name}

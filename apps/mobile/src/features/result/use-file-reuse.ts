@@ -3,7 +3,7 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { showToast } from '@/components/ui/toast';
-import type { Job, JobOutput } from '@/features/jobs/job';
+import { getPrompt, type Job, type JobOutput } from '@/features/jobs/job';
 import { importInputs } from '@/features/picker/import-inputs';
 import type { InputFile } from '@/features/picker/input-file';
 import { isolateText } from '@/i18n/formatters';
@@ -42,7 +42,7 @@ export function useFileReuse(): FileReuse {
     // The form that submitted the job still holds every choice.
     if (navigation.getState()?.routes.at(-2)?.name === job.tool) return navigation.goBack();
     const inputs = await copyAsInputs(job.items.flatMap((item) => (item.hasInputFile && item.input) || []));
-    const prompt = job.tool === 'ai_edit' || job.tool === 'text_to_image' ? job.options.prompt : undefined;
+    const prompt = getPrompt(job);
     if (navigation.isFocused()) navigation.dispatch(StackActions.push(job.tool, { inputs, prompt }));
   }
 

@@ -37,6 +37,7 @@ export function ZoomViewer({ output, dimensions, onClose }: ZoomViewerProps): Re
   const isMotionReduced = useReducedMotion();
   const zoomRef = useRef<ResumableZoomRefType>(null);
   const size = fitContainer(dimensions.width / dimensions.height, useWindowDimensions());
+  const marginHorizontal = Math.max(insets.left, insets.right);
 
   function multiplyScale(factor: number): void {
     zoomRef.current?.zoom(zoomRef.current.getState().scale * factor);
@@ -58,15 +59,16 @@ export function ZoomViewer({ output, dimensions, onClose }: ZoomViewerProps): Re
             <View accessible role="img" aria-label={output.name} style={size}>
               <Picture
                 path={output.path}
+                enforceEarlyResizing={false}
                 allowDownscaling={dimensions.width * dimensions.height > MAX_FULL_RESOLUTION_PIXEL_COUNT}
               />
             </View>
           </ResumableZoom>
-          <View style={[styles.bar, { top: insets.top + SPACING.sm }]}>
+          <View style={[styles.bar, { top: insets.top + SPACING.sm, marginHorizontal }]}>
             <IconButton icon={X} label={t('common.close')} onPress={onClose} />
             <MediaBadge label={output.name} style={styles.name} />
           </View>
-          <View style={[styles.bar, styles.zoomBar, { bottom: insets.bottom + SPACING.lg }]}>
+          <View style={[styles.bar, styles.zoomBar, { bottom: insets.bottom + SPACING.lg, marginHorizontal }]}>
             <IconButton
               icon={ZoomOut}
               label={t('result.zoomOut')}

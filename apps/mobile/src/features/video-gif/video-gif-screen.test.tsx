@@ -1,3 +1,7 @@
+import { copyFile, mkdtemp, rm, truncate } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import type { VideoInfo } from '@/services/media-service';
@@ -82,6 +86,43 @@ describe('Video to GIF', () => {
 
     expect(await screen.findByText(/is longer than 60 seconds/)).toBeOnTheScreen();
     expect(screen.getByTestId('submit')).toBeDisabled();
+  });
+
+  it('refuses a video of more than 200 MB and names the limit', async () => {
+    const { services } = await renderGifScreen(VIDEO_INFO);
+    const directory = await mkdtemp(join(tmpdir(), 'pixmill-video-'));
+    try {
+      const videoPath = join(directory, 'large.mp4');
+      await copyFile(getFixturePath('30fps.mp4'), videoPath);
+      await truncate(videoPath, 200_000_001);
+      services.picker.selectNext([videoPath]);
+
+      await pressButton('Photos');
+
+      expect(await screen.findByText(/is larger than 200 MB/)).toBeOnTheScreen();
+      expect(screen.getByTestId('submit')).toBeDisabled();
+    } finally {
+      await rm(directory, { recursive: true });
+    }
+  });
+
+  it('accepts a video of exactly 60 s', async () => {
+    const app = await renderGifScreen({ ...VIDEO_INFO, durationMs: 60_000 });
+
+    await pickFixtures(app, ['30fps.mp4']);
+
+    expect(screen.getByTestId('submit')).toBeEnabled();
+  });
+
+  it('does not present the difference between the video and the GIF as a saving', async () => {
+    const app = await renderGifScreen(VIDEO_INFO);
+    app.standIn.tasks.nextOutcomes.push({ bytes: Buffer.alloc(100) });
+    await pickFixtures(app, ['30fps.mp4']);
+
+    await submitForm(app);
+
+    await screen.findByText('GIF created');
+    expect(screen.queryByText(/^−\d+%$/)).toBeNull();
   });
 
   it('explains a video that the device cannot decode', async () => {
