@@ -5,12 +5,11 @@ import { QUOTA_QUERY_KEY } from '@/features/quota/use-quota';
 import type { ApiClient } from '@/services/api-client';
 import { useApi, useIdentity, useIsConnected } from '@/services/api-context';
 import type { BillingService } from '@/services/billing-service';
+import { hasLastFetchFailed, RECOVERY_INTERVAL_MS } from '@/services/query-recovery';
 import { useServices } from '@/services/services-context';
 
 import { type StoredAccount, useAccountStore } from './account-store';
 import { fetchAccount } from './subscription';
-
-const RECOVERY_INTERVAL_MS = 3000;
 
 interface AccountState {
   isSignedIn: boolean;
@@ -50,11 +49,11 @@ export function useAccount(): AccountState {
   const isFocused = useIsFocused();
   const account = useAccountStore((state) => state.account);
   const isSignedIn = accessToken !== undefined;
-  const { errorUpdatedAt, dataUpdatedAt } = useQuery({
+  const query = useQuery({
     queryKey: ['account', accessToken],
     queryFn: ({ signal }) => refreshAccount(api, billing, queryClient, signal),
     enabled: isSignedIn && isConnected && isFocused,
-    refetchInterval: ({ state }) => state.errorUpdatedAt > state.dataUpdatedAt && RECOVERY_INTERVAL_MS,
+    refetchInterval: ({ state }) => hasLastFetchFailed(state) && RECOVERY_INTERVAL_MS,
   });
-  return { isSignedIn, account: isSignedIn ? account : undefined, hasFailed: errorUpdatedAt > dataUpdatedAt };
+  return { isSignedIn, account: isSignedIn ? account : undefined, hasFailed: hasLastFetchFailed(query) };
 }

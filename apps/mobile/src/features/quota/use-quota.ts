@@ -1,13 +1,13 @@
 import { computeRemainingUnits, type Quota } from '@pixmill/contract/quota';
 import { useIsFocused } from '@react-navigation/native';
-import { type Query, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 
 import { useApi, useIdentity, useIsConnected } from '@/services/api-context';
+import { hasLastFetchFailed, RECOVERY_INTERVAL_MS } from '@/services/query-recovery';
 
 import { fetchQuota, useQuotaStore } from './quota-store';
 
 const REFRESH_INTERVAL_MS = 60_000;
-const RECOVERY_INTERVAL_MS = 3000;
 
 export const QUOTA_QUERY_KEY = ['quota'];
 
@@ -17,12 +17,6 @@ interface QuotaState {
   remainingUnits: number | undefined;
   /** True while the device is offline or the last request failed. */
   isStale: boolean;
-  refreshQuota: () => Promise<unknown>;
-}
-
-/** Unlike `isError`, this stays true during the next attempt. */
-function hasLastFetchFailed(state: Pick<Query['state'], 'errorUpdatedAt' | 'dataUpdatedAt'>): boolean {
-  return state.errorUpdatedAt > state.dataUpdatedAt;
 }
 
 /** Fetches only while the calling screen is focused, so that History, Settings and Result make no request. */
@@ -43,6 +37,5 @@ export function useQuota(): QuotaState {
     quota,
     remainingUnits: quota && computeRemainingUnits(quota),
     isStale: !isConnected || hasLastFetchFailed(query),
-    refreshQuota: query.refetch,
   };
 }
