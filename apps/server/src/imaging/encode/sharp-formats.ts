@@ -22,7 +22,12 @@ export async function encodeJpeg(source: SourceImage, options: EncoderOptions, s
 
 export async function encodeWebp(source: SourceImage, options: EncoderOptions, signal: AbortSignal): Promise<Buffer> {
   const quality = options.quality ?? FORMAT_CAPABILITIES.webp.defaultQuality;
-  const pipeline = createPipeline(source, options).webp({ quality, lossless: options.lossless ?? false });
+  const pipeline = createPipeline(source, options).webp({
+    quality,
+    lossless: options.lossless ?? false,
+    // Effort 4 takes more than twice as long as effort 2 and writes about 4% fewer bytes.
+    effort: isSmall(options) ? 4 : 2,
+  });
   return (await renderPipeline(pipeline, signal)).data;
 }
 
