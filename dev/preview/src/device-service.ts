@@ -1,6 +1,6 @@
 import type { DeviceService, Unsubscribe } from '@/services/device-service';
 
-const LAYOUT_DIRECTION_KEY = 'preview:layoutDirection';
+import { layoutDirection, reloadWithLayoutDirection } from './layout-direction';
 
 function subscribeToEvents(target: EventTarget, eventNames: string[], listener: () => void): Unsubscribe {
   const controller = new AbortController();
@@ -9,8 +9,6 @@ function subscribeToEvents(target: EventTarget, eventNames: string[], listener: 
 }
 
 export function createDeviceService(): DeviceService {
-  const layoutDirection = localStorage.getItem(LAYOUT_DIRECTION_KEY) === 'rtl' ? 'rtl' : 'ltr';
-
   return {
     subscribeToConnectivity(listener) {
       listener(navigator.onLine);
@@ -28,10 +26,7 @@ export function createDeviceService(): DeviceService {
     getLanguageTags: () => [...navigator.languages],
     getRegionCode: () => new Intl.Locale(navigator.language).region,
     getLayoutDirection: () => layoutDirection,
-    async reloadWithLayoutDirection(direction) {
-      localStorage.setItem(LAYOUT_DIRECTION_KEY, direction);
-      window.location.reload();
-    },
+    reloadWithLayoutDirection,
     applyAppearance({ colorScheme, backgroundColor }) {
       document.documentElement.style.colorScheme = colorScheme ?? 'light dark';
       document.body.style.backgroundColor = backgroundColor;
