@@ -37,6 +37,19 @@ describe('submission', () => {
     expect(standIn.countRequests('upload')).toBe(0);
   });
 
+  it('explains a shortfall that the uploads of a running job cause', async () => {
+    const { standIn } = await renderConvertForm(['photo.jpg', 'quadrants.png']);
+    standIn.tasks.initialUsedUnits = 27;
+    standIn.faults.holdStage('upload');
+    pressSubmit();
+    await screen.findByRole('progressbar', { name: 'Progress' });
+    await pressButton('Back');
+
+    pressSubmit();
+
+    expect(await screen.findByText(/This takes 2 units and you have 1 left/)).toBeOnTheScreen();
+  });
+
   it('opens the Paywall on a 402, with the failed Result behind it', async () => {
     const { standIn } = await renderConvertForm(['photo.jpg']);
     standIn.faults.failNext('start', { errorCode: 'QUOTA' });
@@ -59,13 +72,21 @@ describe('submission', () => {
 });
 
 describe('Job Progress', () => {
-  it('shows the state of each file, then the cancelled state after Cancel', async () => {
+  it('shows the state of each file', async () => {
     const { standIn } = await renderConvertForm(['photo.jpg', 'quadrants.png', 'alpha.png', 'gps.jpg']);
     standIn.faults.holdStage('upload');
 
     pressSubmit();
+
     await waitFor(() => expect(screen.getAllByText('Uploading 100%')).toHaveLength(3));
     expect(screen.getByText('Waiting')).toBeOnTheScreen();
+  });
+
+  it('shows the cancelled state after Cancel', async () => {
+    const { standIn } = await renderConvertForm(['photo.jpg']);
+    standIn.faults.holdStage('upload');
+    pressSubmit();
+
     await pressButton('Cancel');
 
     expect(await screen.findByRole('heading', { name: 'Cancelled' })).toBeOnTheScreen();

@@ -1,5 +1,4 @@
 import type { ToolRequest } from '@pixmill/contract/options';
-import { computeRemainingUnits } from '@pixmill/contract/quota';
 import { computeUnitCost } from '@pixmill/contract/tools';
 import { useNavigation } from '@react-navigation/native';
 import { useRef } from 'react';
@@ -11,8 +10,8 @@ import { fetchQuota } from '@/features/quota/quota-store';
 import type { ApiClient } from '@/services/api-client';
 import { useApi } from '@/services/api-context';
 
+import { computeAvailableUnits } from './available-units';
 import { getFileErrorMessage } from './error-message';
-import { isItemWaiting } from './job';
 import { useJobRunner } from './job-runner-context';
 import { useJobStore } from './job-store';
 import { recordToolUse } from './tool-usage-store';
@@ -20,18 +19,10 @@ import { recordToolUse } from './tool-usage-store';
 /** `itemRequests` overrides `request` for the input at the same index. */
 type SubmitJob = (request: ToolRequest, inputs: InputFile[], itemRequests?: ToolRequest[]) => Promise<void>;
 
-/** Returns the units that running jobs will use but that the server has not debited yet. */
-function sumReservedUnits(): number {
-  return Object.values(useJobStore.getState().jobsById).reduce(
-    (sum, job) => sum + job.items.filter(isItemWaiting).length * computeUnitCost(job.tool, 1),
-    0,
-  );
-}
-
 /** Asks the server, since the cached value misses refunds. If that fails, the job itself reports the cause. */
 async function hasEnoughUnits(api: ApiClient, requiredUnits: number): Promise<boolean> {
   const quota = await fetchQuota(api).catch(() => undefined);
-  return !quota || computeRemainingUnits(quota) - sumReservedUnits() >= requiredUnits;
+  return !quota || computeAvailableUnits(quota, useJobStore.getState().jobsById) >= requiredUnits;
 }
 
 /**

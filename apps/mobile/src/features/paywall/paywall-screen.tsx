@@ -1,4 +1,3 @@
-import { computeRemainingUnits } from '@pixmill/contract/quota';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -8,6 +7,8 @@ import { UsageCard } from '@/features/account/usage-card';
 import { useAccount } from '@/features/account/use-account';
 import { useAccountActions } from '@/features/account/use-account-actions';
 import { useQuotaReset } from '@/features/account/use-quota-reset';
+import { computeAvailableUnits } from '@/features/jobs/available-units';
+import { useJobStore } from '@/features/jobs/job-store';
 import { useQuotaStore } from '@/features/quota/quota-store';
 import { useQuota } from '@/features/quota/use-quota';
 import type { RootScreenProps } from '@/navigation/routes';
@@ -19,7 +20,8 @@ import { ResetCard } from './reset-card';
 /** Opens over the form or job that ran out of units, which is intact when it closes. */
 export function PaywallScreen({ navigation, route }: RootScreenProps<'Paywall'>): ReactElement {
   const { t } = useTranslation();
-  const { quota, remainingUnits } = useQuota();
+  const { quota } = useQuota();
+  const availableUnits = useJobStore(({ jobsById }) => quota && computeAvailableUnits(quota, jobsById));
   const reset = useQuotaReset(quota);
   const { isSignedIn } = useAccount();
   const requiredUnits = route.params?.requiredUnits;
@@ -28,7 +30,7 @@ export function PaywallScreen({ navigation, route }: RootScreenProps<'Paywall'>)
   function hasEnoughUnits(): boolean {
     const latestQuota = useQuotaStore.getState().quota;
     if (!latestQuota || requiredUnits === undefined) return false;
-    return computeRemainingUnits(latestQuota) >= requiredUnits;
+    return computeAvailableUnits(latestQuota, useJobStore.getState().jobsById) >= requiredUnits;
   }
 
   const actions = useAccountActions((outcome) => {
@@ -38,10 +40,10 @@ export function PaywallScreen({ navigation, route }: RootScreenProps<'Paywall'>)
   });
 
   function getReason(): string | undefined {
-    if (remainingUnits === 0) return t('paywall.exhausted');
-    if (remainingUnits === undefined || requiredUnits === undefined || remainingUnits >= requiredUnits)
+    if (availableUnits === 0) return t('paywall.exhausted');
+    if (availableUnits === undefined || requiredUnits === undefined || availableUnits >= requiredUnits)
       return undefined;
-    return t('paywall.shortfall', { count: requiredUnits, remaining: remainingUnits });
+    return t('paywall.shortfall', { count: requiredUnits, remaining: availableUnits });
   }
 
   const reason = getReason();
