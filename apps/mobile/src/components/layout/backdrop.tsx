@@ -1,9 +1,9 @@
-import { Image } from 'expo-image';
 import { LinearGradient } from 'expo-linear-gradient';
 import { type ReactElement, useId } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, RadialGradient, Rect, Stop } from 'react-native-svg';
 
+import { ScaledImage } from '@/components/ui/scaled-image';
 import { useTheme } from '@/theme/theme';
 import { DURATIONS_MS } from '@/theme/tokens';
 
@@ -15,14 +15,7 @@ export function Backdrop({ uri }: { uri?: string }): ReactElement {
     <View aria-hidden style={styles.backdrop}>
       {uri ? (
         <>
-          <Image
-            source={{ uri }}
-            blurRadius={60}
-            cachePolicy="memory"
-            autoplay={false}
-            transition={DURATIONS_MS.long}
-            style={StyleSheet.absoluteFill}
-          />
+          <ScaledImage uri={uri} blurRadius={60} autoplay={false} transition={DURATIONS_MS.long} />
           {/* Opaque enough to keep the header's secondary text at 4.5:1 over a black or a white picture. */}
           <LinearGradient
             colors={[`${colors.background}B8`, `${colors.background}DB`, colors.background]}

@@ -1,13 +1,13 @@
-import { Image } from 'expo-image';
 import type { LucideIcon } from 'lucide-react-native';
 import ImageIcon from 'lucide-react-native/icons/image';
 import { type ReactElement, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { createThemedStyles } from '@/theme/theme';
 import { RADII } from '@/theme/tokens';
 
 import { Icon } from './icon';
+import { ScaledImage } from './scaled-image';
 
 interface ThumbnailProps {
   uri: string | undefined;
@@ -23,14 +23,7 @@ export function Thumbnail({ uri, size, fallbackIcon = ImageIcon }: ThumbnailProp
   return (
     <View aria-hidden style={[styles.frame, { width: size, height: size }]}>
       {uri && uri !== failedUri ? (
-        <Image
-          source={{ uri }}
-          recyclingKey={uri}
-          cachePolicy="memory"
-          autoplay={false}
-          onError={() => setFailedUri(uri)}
-          style={StyleSheet.absoluteFill}
-        />
+        <ScaledImage uri={uri} recyclingKey={uri} autoplay={false} onError={() => setFailedUri(uri)} />
       ) : (
         <Icon icon={fallbackIcon} size={size * 0.42} color="textSecondary" />
       )}

@@ -1,14 +1,14 @@
 import type { Dimensions } from '@pixmill/contract/resize';
-import { Image } from 'expo-image';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { BlurredFill } from '@/components/layout/blurred-fill';
 import { PreviewFrame } from '@/components/layout/preview-frame';
 import { Checkerboard } from '@/components/ui/checkerboard';
 import { Icon } from '@/components/ui/icon';
+import { ScaledImage } from '@/components/ui/scaled-image';
 import { Text } from '@/components/ui/text';
 import { useFormatters } from '@/i18n/use-formatters';
 import { useServices } from '@/services/services-context';
@@ -27,12 +27,21 @@ interface InputPreviewProps {
   outputDimensions?: Dimensions;
 }
 
+/** Returns a view with the aspect ratio of `source`, so that its picture is downsampled, and stretches it to `size`. */
+function getStretchedStyle(source: Dimensions, size: Dimensions): ViewStyle {
+  const scale = Math.max(size.width, size.height) / Math.max(source.width, source.height);
+  const width = source.width * scale;
+  const height = source.height * scale;
+  return { width, height, transform: [{ scaleX: size.width / width }, { scaleY: size.height / height }] };
+}
+
 export function InputPreview({ file, detail, outputDimensions }: InputPreviewProps): ReactElement {
   const { t } = useTranslation();
   const { formatDimensions } = useFormatters();
   const uri = useServices().files.getUri(file.path);
   const [failedUri, setFailedUri] = useState<string>();
-  const dimensions = outputDimensions ?? getDimensions(file);
+  const source = getDimensions(file);
+  const dimensions = outputDimensions ?? source;
   const mayBeTransparent = file.format !== 'jpg';
   return (
     <PreviewFrame
@@ -50,15 +59,11 @@ export function InputPreview({ file, detail, outputDimensions }: InputPreviewPro
             </Text>
           </View>
         ) : (
-          <View aria-hidden style={size}>
+          <View aria-hidden style={[styles.picture, size]}>
             {mayBeTransparent && <Checkerboard />}
-            <Image
-              source={{ uri }}
-              contentFit={dimensions ? 'fill' : 'contain'}
-              cachePolicy="memory"
-              onError={() => setFailedUri(uri)}
-              style={StyleSheet.absoluteFill}
-            />
+            <View style={source ? getStretchedStyle(source, size) : size}>
+              <ScaledImage uri={uri} contentFit="contain" onError={() => setFailedUri(uri)} />
+            </View>
           </View>
         )
       }
@@ -66,4 +71,7 @@ export function InputPreview({ file, detail, outputDimensions }: InputPreviewPro
   );
 }
 
-const styles = StyleSheet.create({ fallback: { alignItems: 'center', gap: SPACING.sm, padding: SPACING.lg } });
+const styles = StyleSheet.create({
+  picture: { alignItems: 'center', justifyContent: 'center' },
+  fallback: { alignItems: 'center', gap: SPACING.sm, padding: SPACING.lg },
+});

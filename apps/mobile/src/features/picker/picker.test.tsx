@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { Image } from 'expo-image';
 
 import { renderApp } from '../../../../../test/app/render-app';
 import { pickFixtures, pressButton } from '../../../../../test/app/tool-actions';
@@ -55,4 +56,19 @@ describe('Picker', () => {
 
     expect(await screen.findByText(/no space on this device/)).toBeOnTheScreen();
   });
+});
+
+it('asks both platforms to decode a picked photo at the size of its views', async () => {
+  const app = await renderApp({ toolId: 'resize' });
+
+  await pickFixtures(app, ['photo.jpg']);
+
+  const views = screen.UNSAFE_getAllByType(Image).map(({ props }) => [props.enforceEarlyResizing, props.contentFit]);
+  // The backdrop, the blurred fill, the preview and the thumbnail.
+  expect(views).toEqual([
+    [true, undefined],
+    [true, undefined],
+    [true, 'contain'],
+    [true, undefined],
+  ]);
 });
