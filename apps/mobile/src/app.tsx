@@ -6,6 +6,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { ErrorBoundary } from '@/components/layout/error-boundary';
 import { ToastHost } from '@/components/ui/toast';
 import { JobRunnerProvider } from '@/features/jobs/job-runner-context';
 import { INPUTS_DIRECTORY } from '@/features/picker/import-inputs';
@@ -62,7 +63,10 @@ export function App({ services }: { services: Services }): ReactElement | null {
                 <ApiProvider>
                   <JobRunnerProvider>
                     <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
-                    <AppNavigation />
+                    {/* Inside the providers, so that running jobs outlive an error in a screen. */}
+                    <ErrorBoundary>
+                      <AppNavigation />
+                    </ErrorBoundary>
                     <ToastHost />
                   </JobRunnerProvider>
                 </ApiProvider>

@@ -1,6 +1,6 @@
-/** Returns `name` for number 1, and otherwise `name` with the number before its extension. */
-export function numberFileName(name: string, number: number): string {
-  return number === 1 ? name : name.replace(/(\.[^.]*)?$/, ` (${number})$1`);
+/** Returns `name` for `copyNumber` 1, and otherwise `name` with that number before its extension. */
+export function numberFileName(name: string, copyNumber: number): string {
+  return copyNumber === 1 ? name : name.replace(/(\.[^.]*)?$/, ` (${copyNumber})$1`);
 }
 
 /**

@@ -45,17 +45,17 @@ async function requestSavePermission(): Promise<boolean> {
 }
 
 /** Copies `file` into `directory` under the first free name. A copy never overwrites. */
-async function saveToDirectory(file: ExportedFile, directory: Directory, number = 1): Promise<void> {
-  const name = numberFileName(file.name, number);
+async function saveToDirectory(file: ExportedFile, directory: Directory, copyNumber = 1): Promise<void> {
+  const name = numberFileName(file.name, copyNumber);
   // An Android directory is a content URI, in which a child has no predictable URI; there the copy reports the conflict.
   if (directory.uri.startsWith('file:') && new File(directory, name).exists) {
-    return saveToDirectory(file, directory, number + 1);
+    return saveToDirectory(file, directory, copyNumber + 1);
   }
   try {
     await exportNamedCopy(file.path, name, (copy) => copy.copy(directory));
   } catch (error) {
     if (!hasNativeErrorCode(error, 'ERR_DESTINATION_ALREADY_EXISTS')) throw error;
-    await saveToDirectory(file, directory, number + 1);
+    await saveToDirectory(file, directory, copyNumber + 1);
   }
 }
 

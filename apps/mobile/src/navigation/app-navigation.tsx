@@ -1,8 +1,9 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { DarkTheme, DefaultTheme, NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { type ReactElement, useMemo, useState } from 'react';
 
+import { SheetHost } from '@/components/ui/sheet-host';
 import { JobEventHandler } from '@/features/jobs/job-event-handler';
+import { useDeviceLanguage } from '@/features/settings/use-device-language';
 import { useDirectionReload } from '@/features/settings/use-direction-reload';
 import { useRetentionCleanup } from '@/features/settings/use-retention-cleanup';
 import { IncomingHandler } from '@/features/share/incoming-handler';
@@ -23,6 +24,7 @@ export function AppNavigation(): ReactElement {
     return { ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } };
   }, [scheme, colors]);
   useRetentionCleanup();
+  useDeviceLanguage();
   useDirectionReload(routeName);
   return (
     <NavigationContainer
@@ -33,7 +35,7 @@ export function AppNavigation(): ReactElement {
       onReady={() => device.hideSplashScreen()}
       onStateChange={() => setRouteName(navigationRef.getCurrentRoute()?.name)}
     >
-      <BottomSheetModalProvider>{CONTENT}</BottomSheetModalProvider>
+      <SheetHost>{CONTENT}</SheetHost>
     </NavigationContainer>
   );
 }

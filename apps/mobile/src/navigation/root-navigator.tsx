@@ -41,7 +41,8 @@ function TabNavigator(): ReactElement {
 /** No screen is a native modal, because iOS would draw it over the sheets and toasts. */
 export function RootNavigator(): ReactElement {
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    // On iOS 26 a swipe anywhere goes back by default, which would take the drags of sliders, strips and dividers.
+    <Stack.Navigator screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
       <Stack.Screen name="convert" component={ConvertScreen} />
       <Stack.Screen name="compress" component={CompressScreen} />

@@ -4,55 +4,33 @@ import { useWindowDimensions, View } from 'react-native';
 import { createThemedStyles } from '@/theme/theme';
 import { RADII, SIZES, SPACING } from '@/theme/tokens';
 
-import type { Option } from './option';
+import { RadioGroup, type SelectionProps } from './radio-group';
 import { Text } from './text';
-import { Touchable } from './touchable';
-import { useSelectionHandler } from './use-selection-handler';
 
-interface ChipGroupProps<Value> {
-  /** The accessibility label of the group. */
-  label: string;
-  options: readonly Option<Value>[];
-  /** No chip is selected if no option has this value. */
-  value: Value | undefined;
-  onChange: (value: Value) => void;
+interface ChipGroupProps<Value> extends SelectionProps<Value> {
   /** The chips in a row; all of them by default. A row wraps earlier if its labels need the width. */
   columnCount?: number;
 }
 
-export function ChipGroup<Value>({
-  label,
-  options,
-  value,
-  onChange,
-  columnCount = options.length,
-}: ChipGroupProps<Value>): ReactElement {
+export function ChipGroup<Value>({ columnCount, ...props }: ChipGroupProps<Value>): ReactElement {
   const styles = useStyles();
-  const selectValue = useSelectionHandler(onChange);
   const { fontScale } = useWindowDimensions();
   // Rounded down, so that a full row never wraps through rounding.
-  const minWidth = `${Math.floor((100 * Math.max(1, fontScale * 0.8)) / columnCount)}%` as const;
+  const minWidth =
+    `${Math.floor((100 * Math.max(1, fontScale * 0.8)) / (columnCount ?? props.options.length))}%` as const;
   return (
-    <View role="radiogroup" aria-label={label} style={styles.group}>
-      {options.map((option) => {
-        const isSelected = option.value === value;
-        return (
-          <Touchable
-            key={option.label}
-            role="radio"
-            aria-checked={isSelected}
-            onPress={() => selectValue(option.value)}
-            style={[styles.target, { minWidth }]}
-          >
-            <View style={[styles.chip, isSelected && styles.selectedChip]}>
-              <Text variant="label" weight="500" color={isSelected ? 'surface' : 'text'} isCentered>
-                {option.label}
-              </Text>
-            </View>
-          </Touchable>
-        );
-      })}
-    </View>
+    <RadioGroup
+      {...props}
+      style={styles.group}
+      targetStyle={[styles.target, { minWidth }]}
+      renderOption={({ label }, isSelected) => (
+        <View style={[styles.chip, isSelected && styles.selectedChip]}>
+          <Text variant="label" weight="500" color={isSelected ? 'surface' : 'text'} isCentered>
+            {label}
+          </Text>
+        </View>
+      )}
+    />
   );
 }
 

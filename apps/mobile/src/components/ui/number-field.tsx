@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { parseInteger } from '@/i18n/parse-integer';
 import { useTheme } from '@/theme/theme';
@@ -8,6 +9,7 @@ import { TEXT_VARIANTS, useTextStyle } from '@/theme/typography';
 
 import { FieldLabel } from './field-label';
 import { Text } from './text';
+import { TextField } from './text-field';
 
 interface NumberFieldProps {
   label: string;
@@ -28,7 +30,8 @@ export function NumberField({
   placeholder = '–',
   isInvalid,
 }: NumberFieldProps): ReactElement {
-  const { colors, isRtl } = useTheme();
+  const { t } = useTranslation();
+  const { colors } = useTheme();
   const textStyle = useTextStyle('value');
   const [isFocused, setIsFocused] = useState(false);
   const [typedText, setTypedText] = useState('');
@@ -55,25 +58,21 @@ export function NumberField({
             {unit}
           </Text>
         </View>
-        <TextInput
+        <TextField
           aria-label={label}
           value={text}
           onChangeText={changeText}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
           placeholder={placeholder}
-          placeholderTextColor={colors.textSecondary}
           inputMode="numeric"
           enterKeyHint="done"
+          // The number pad of iOS has no return key, and the label of its replacement is English by default.
+          inputAccessoryViewButtonLabel={t('common.done')}
           maxLength={9}
           selectTextOnFocus
-          selectionColor={colors.accent}
           maxFontSizeMultiplier={TEXT_VARIANTS.value.maxFontScale}
-          style={[
-            textStyle,
-            styles.input,
-            { color: isInvalid ? colors.danger : stateColor, textAlign: isRtl ? 'right' : 'left' },
-          ]}
+          style={[textStyle, styles.input, { color: isInvalid ? colors.danger : stateColor }]}
         />
       </View>
     </View>
@@ -85,14 +84,5 @@ const styles = StyleSheet.create({
   valueRow: { minHeight: SIZES.touchTarget + 1, justifyContent: 'center', borderBottomWidth: 1, overflow: 'hidden' },
   unitRow: { flexDirection: 'row', alignItems: 'baseline', gap: SPACING.xs },
   invisible: { opacity: 0 },
-  // A lineHeight shifts the text of a single-line input on iOS.
-  input: {
-    position: 'absolute',
-    width: '100%',
-    height: '100%',
-    padding: 0,
-    lineHeight: undefined,
-    outlineWidth: 0,
-    outlineStyle: 'solid',
-  },
+  input: { position: 'absolute', width: '100%', height: '100%', padding: 0 },
 });

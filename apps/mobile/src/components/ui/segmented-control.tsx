@@ -4,49 +4,25 @@ import { View } from 'react-native';
 import { createThemedStyles } from '@/theme/theme';
 import { RADII, SIZES, SPACING } from '@/theme/tokens';
 
-import type { Option } from './option';
+import { RadioGroup, type SelectionProps } from './radio-group';
 import { Text } from './text';
-import { Touchable } from './touchable';
-import { useSelectionHandler } from './use-selection-handler';
 
-interface SegmentedControlProps<Value> {
-  /** The accessibility label of the group. */
-  label: string;
-  options: readonly Option<Value>[];
-  value: Value;
-  onChange: (value: Value) => void;
-}
-
-export function SegmentedControl<Value>({
-  label,
-  options,
-  value,
-  onChange,
-}: SegmentedControlProps<Value>): ReactElement {
+export function SegmentedControl<Value>(props: SelectionProps<Value>): ReactElement {
   const styles = useStyles();
-  const selectValue = useSelectionHandler(onChange);
-  const minWidth = `${Math.floor(80 / options.length)}%` as const;
+  const minWidth = `${Math.floor(80 / props.options.length)}%` as const;
   return (
-    <View role="radiogroup" aria-label={label} style={styles.track}>
-      {options.map((option) => {
-        const isSelected = option.value === value;
-        return (
-          <Touchable
-            key={option.label}
-            role="radio"
-            aria-checked={isSelected}
-            onPress={() => selectValue(option.value)}
-            style={[styles.target, { minWidth }]}
-          >
-            <View style={[styles.segment, isSelected && styles.selectedSegment]}>
-              <Text variant="label" weight="500" color={isSelected ? 'text' : 'textSecondary'} isCentered>
-                {option.label}
-              </Text>
-            </View>
-          </Touchable>
-        );
-      })}
-    </View>
+    <RadioGroup
+      {...props}
+      style={styles.track}
+      targetStyle={[styles.target, { minWidth }]}
+      renderOption={({ label }, isSelected) => (
+        <View style={[styles.segment, isSelected && styles.selectedSegment]}>
+          <Text variant="label" weight="500" color={isSelected ? 'text' : 'textSecondary'} isCentered>
+            {label}
+          </Text>
+        </View>
+      )}
+    />
   );
 }
 

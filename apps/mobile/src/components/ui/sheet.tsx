@@ -7,7 +7,7 @@ import {
 import X from 'lucide-react-native/icons/x';
 import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Keyboard, useWindowDimensions, View } from 'react-native';
+import { Keyboard, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useIsTablet } from '@/components/layout/use-is-tablet';
@@ -15,7 +15,9 @@ import { createThemedStyles, ThemeProvider, useTheme } from '@/theme/theme';
 import { DURATIONS_MS, RADII, SIZES, SPACING } from '@/theme/tokens';
 
 import { IconButton } from './icon-button';
+import { useSheetRegistration } from './sheet-host';
 import { Text } from './text';
+import { useBackHandler } from './use-back-handler';
 
 interface SheetProps {
   title: string;
@@ -76,14 +78,8 @@ export function Sheet({
     }
   }, [isOpen]);
 
-  useEffect(() => {
-    if (!isOpen) return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [isOpen, onClose]);
+  useSheetRegistration(isOpen);
+  useBackHandler(onClose, isOpen);
 
   function handleDismiss(): void {
     if (!isPresentedRef.current) return;
@@ -103,6 +99,8 @@ export function Sheet({
       enableDynamicSizing={!isFullHeight}
       snapPoints={isFullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}
       enableContentPanningGesture={!hasDraggableContent}
+      // The surface ends with its content, so a drag upward would uncover the screen below it.
+      enableOverDrag={false}
       topInset={insets.top + SPACING.xl}
       detached={isTablet}
       bottomInset={isTablet ? insets.bottom + SPACING.xxl : 0}
@@ -113,7 +111,7 @@ export function Sheet({
     >
       <BottomSheetScrollView
         keyboardShouldPersistTaps="handled"
-        style={[styles.surface, isTablet && styles.detachedSurface]}
+        style={[styles.surface, !isTablet && styles.attachedSurface]}
       >
         <ThemeProvider scheme={scheme}>
           <View
@@ -138,8 +136,9 @@ export function Sheet({
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  surface: { borderTopStartRadius: RADII.sheet, borderTopEndRadius: RADII.sheet, backgroundColor: colors.surface },
-  detachedSurface: { borderRadius: RADII.sheet },
+  surface: { borderRadius: RADII.sheet, backgroundColor: colors.surface },
+  // eslint-disable-next-line no-restricted-syntax -- Both corners are equal, and Android's ScrollView ignores start and end radii.
+  attachedSurface: { borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
   content: { gap: SPACING.md, padding: SPACING.lg + SPACING.xs },
   header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   title: { flex: 1 },

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { Platform, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import { useTheme } from '@/theme/theme';
 import type { ColorName } from '@/theme/tokens';
@@ -13,6 +13,9 @@ interface TextProps extends NativeTextProps {
   /** Gives all digits one width, so that a changing number does not move its neighbours. */
   isNumeric?: boolean;
 }
+
+/** The natural alignment of iOS follows the system's language. React Native mirrors 'left' with the layout. */
+const START_ALIGNMENT = Platform.OS === 'ios' ? 'left' : undefined;
 
 export function Text({
   variant = 'body',
@@ -31,7 +34,7 @@ export function Text({
       maxFontSizeMultiplier={maxFontSizeMultiplier}
       style={[
         textStyle,
-        { color: colors[color], writingDirection: isRtl ? 'rtl' : 'ltr' },
+        { color: colors[color], textAlign: START_ALIGNMENT, writingDirection: isRtl ? 'rtl' : 'ltr' },
         isCentered && { textAlign: 'center' },
         isNumeric && { fontVariant: ['tabular-nums'] },
         style,

@@ -1,6 +1,15 @@
 import type { TFunction } from 'i18next';
 
-import { getFailedItems, getOutputs, isCombinedPdf, isJobActive, type Job, sumJobSizes } from '@/features/jobs/job';
+import {
+  getFailedItems,
+  getOutputs,
+  getPrompt,
+  isCombinedPdf,
+  isJobActive,
+  type Job,
+  sumJobSizes,
+} from '@/features/jobs/job';
+import { getJobTitle } from '@/features/jobs/job-title';
 import { getDimensions } from '@/features/picker/get-dimensions';
 import { type Formatters, isolateText } from '@/i18n/formatters';
 import type { ColorName } from '@/theme/tokens';
@@ -14,8 +23,8 @@ interface JobDescription {
 function getDetail(job: Job, t: TFunction, formatters: Formatters): string {
   const count = job.items.length;
   const dimensions = getDimensions(getOutputs(job)[0]);
-  if (job.tool === 'ai_edit' || job.tool === 'text_to_image')
-    return t('history.prompt', { prompt: isolateText(job.options.prompt) });
+  const prompt = getPrompt(job);
+  if (prompt !== undefined) return t('history.prompt', { prompt: isolateText(prompt) });
   if (job.tool === 'video_gif') return formatters.formatSeconds(job.options.endMs - job.options.startMs);
   if (isCombinedPdf(job)) return t('history.pageCount', { count });
   if ((job.tool === 'resize' || job.tool === 'editor') && count === 1 && dimensions)
@@ -38,10 +47,7 @@ function getStatus(job: Job, t: TFunction, formatters: Formatters): JobDescripti
 /** Returns the texts of a job's row in History. */
 export function describeJob(job: Job, t: TFunction, formatters: Formatters): JobDescription {
   return {
-    title:
-      job.tool === 'convert'
-        ? t('convert.submit', { format: job.options.format.toUpperCase() })
-        : t(`tools.${job.tool}.name`),
+    title: getJobTitle(t, job),
     detail: getDetail(job, t, formatters),
     status: getStatus(job, t, formatters),
   };

@@ -1,4 +1,4 @@
-import { getOutputs, type Job, sumJobSizes } from '@/features/jobs/job';
+import { getOutputs, isInputReplaced, type Job, sumJobSizes } from '@/features/jobs/job';
 
 export type HistoryEntry =
   { type: 'heading'; key: string; date: Date } | { type: 'job'; key: string; isFirst: boolean; isLast: boolean };
@@ -25,14 +25,11 @@ export function countDaysAgo(date: Date, now: Date): number {
   return (today - day) / 86_400_000;
 }
 
-/** The tools whose output replaces their input, so that the difference in size is a saving. */
-const SHRINKING_TOOLS: Job['tool'][] = ['convert', 'compress', 'resize'];
-
 export function computeTotals(jobs: readonly Job[]): { savedBytes: number; outputCount: number } {
   const totals = { savedBytes: 0, outputCount: 0 };
   for (const job of jobs) {
     const { inputBytes, outputBytes } = sumJobSizes(job);
-    if (SHRINKING_TOOLS.includes(job.tool)) totals.savedBytes += Math.max(0, inputBytes - outputBytes);
+    if (isInputReplaced(job)) totals.savedBytes += Math.max(0, inputBytes - outputBytes);
     totals.outputCount += getOutputs(job).length;
   }
   return totals;

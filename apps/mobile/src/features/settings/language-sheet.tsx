@@ -3,17 +3,18 @@ import Check from 'lucide-react-native/icons/check';
 import Search from 'lucide-react-native/icons/search';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, TextInput, View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { Icon } from '@/components/ui/icon';
 import { ListRow } from '@/components/ui/list-row';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
+import { TextField } from '@/components/ui/text-field';
 import { activateLanguage } from '@/i18n/i18n';
 import { LANGUAGE_NAMES, searchLanguages } from '@/i18n/language-names';
 import { useServices } from '@/services/services-context';
-import { createThemedStyles, useTheme } from '@/theme/theme';
+import { createThemedStyles } from '@/theme/theme';
 import { RADII, SPACING } from '@/theme/tokens';
 import { useTextStyle } from '@/theme/typography';
 
@@ -22,7 +23,6 @@ import { useSettingsStore } from './settings-store';
 
 function LanguageList({ onClose }: { onClose: () => void }): ReactElement {
   const { t } = useTranslation();
-  const { colors, isRtl } = useTheme();
   const styles = useStyles();
   const textStyle = useTextStyle('body');
   const { device } = useServices();
@@ -57,16 +57,14 @@ function LanguageList({ onClose }: { onClose: () => void }): ReactElement {
     <>
       <View style={styles.searchField}>
         <Icon icon={Search} size={18} color="textSecondary" />
-        <TextInput
+        <TextField
           aria-label={t('settings.searchLanguages')}
           placeholder={t('settings.searchLanguages')}
-          placeholderTextColor={colors.textSecondary}
-          selectionColor={colors.accent}
           value={query}
           onChangeText={setQuery}
           autoCorrect={false}
           enterKeyHint="search"
-          style={[textStyle, styles.searchInput, { textAlign: isRtl ? 'right' : 'left' }]}
+          style={[textStyle, styles.searchInput]}
         />
       </View>
       <View role="radiogroup" aria-label={t('settings.language')} style={{ paddingBottom: keyboardHeight }}>
@@ -105,13 +103,5 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: RADII.field,
     backgroundColor: colors.fill,
   },
-  searchInput: {
-    flex: 1,
-    minWidth: 0,
-    minHeight: 48,
-    lineHeight: undefined,
-    color: colors.text,
-    outlineWidth: 0,
-    outlineStyle: 'solid',
-  },
+  searchInput: { flex: 1, minWidth: 0, minHeight: 48 },
 }));

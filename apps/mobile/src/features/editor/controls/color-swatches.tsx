@@ -2,8 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Touchable } from '@/components/ui/touchable';
-import { useSelectionHandler } from '@/components/ui/use-selection-handler';
+import { RadioGroup } from '@/components/ui/radio-group';
 import { createThemedStyles } from '@/theme/theme';
 import { RADII, SIZES, SPACING } from '@/theme/tokens';
 
@@ -15,27 +14,20 @@ import { setMarkColor } from '../state/mark-actions';
 export function ColorSwatches({ value, onChange }: { value: string; onChange: (color: string) => void }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const selectColor = useSelectionHandler(onChange);
   return (
-    <View role="radiogroup" aria-label={t('editor.color')} style={styles.group}>
-      {MARK_COLOR_NAMES.map((name) => {
-        const color = MARK_COLORS[name];
-        return (
-          <Touchable
-            key={name}
-            role="radio"
-            aria-label={t(`editor.colors.${name}`)}
-            aria-checked={color === value}
-            onPress={() => selectColor(color)}
-            style={styles.target}
-          >
-            <View style={[styles.ring, color === value && styles.selectedRing]}>
-              <View style={[styles.swatch, { backgroundColor: color }]} />
-            </View>
-          </Touchable>
-        );
-      })}
-    </View>
+    <RadioGroup
+      label={t('editor.color')}
+      options={MARK_COLOR_NAMES.map((name) => ({ value: MARK_COLORS[name], label: t(`editor.colors.${name}`) }))}
+      value={value}
+      onChange={onChange}
+      style={styles.group}
+      targetStyle={styles.target}
+      renderOption={({ value: color }, isSelected) => (
+        <View style={[styles.ring, isSelected && styles.selectedRing]}>
+          <View style={[styles.swatch, { backgroundColor: color }]} />
+        </View>
+      )}
+    />
   );
 }
 

@@ -1,11 +1,13 @@
-import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, StyleSheet, TextInput, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
+import { TextField } from '@/components/ui/text-field';
+import { useBackHandler } from '@/components/ui/use-back-handler';
 import { createThemedStyles } from '@/theme/theme';
 import { COLORS, RADII, SIZES, SPACING } from '@/theme/tokens';
 import { TEXT_VARIANTS } from '@/theme/typography';
@@ -38,14 +40,7 @@ export function TextComposer(): ReactElement {
     finishText(store, text, color);
   }
 
-  const handleBackPress = useEffectEvent(() => {
-    submitText();
-    return true;
-  });
-  useEffect(() => {
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
-    return () => subscription.remove();
-  }, []);
+  useBackHandler(submitText);
 
   return (
     <View role="dialog" aria-modal aria-label={title} onAccessibilityEscape={submitText} style={styles.overlay}>
@@ -60,16 +55,14 @@ export function TextComposer(): ReactElement {
             <Button label={t('common.done')} size="small" onPress={submitText} />
           </View>
           <View style={[styles.card, { marginHorizontal: gutter }]}>
-            <TextInput
+            <TextField
               aria-label={t('editor.modes.text')}
               autoFocus
               multiline
-              keyboardAppearance="dark"
               maxLength={MAX_TEXT_LENGTH}
               maxFontSizeMultiplier={TEXT_VARIANTS.value.maxFontScale}
               placeholder={t('editor.text.placeholder')}
               placeholderTextColor={fieldColors.textSecondary}
-              selectionColor={fieldColors.accent}
               value={text}
               onChangeText={setText}
               style={[styles.field, { color, backgroundColor: fieldColors.fill }]}
@@ -106,7 +99,5 @@ const useStyles = createThemedStyles((colors) => ({
     fontWeight: '600',
     textAlign: 'center',
     textAlignVertical: 'top',
-    outlineStyle: 'solid',
-    outlineWidth: 0,
   },
 }));
