@@ -13,7 +13,7 @@ import {
   type ServerProcess,
   spawnServer,
 } from '../support/server-process';
-import { createTestDeployment, type TestDeployment } from '../support/test-server';
+import { createTestDeployment, TEST_POOL_SIZE, type TestDeployment } from '../support/test-server';
 import { waitUntil } from '../support/wait-until';
 
 const CONVERT_TO_BMP = { tool: 'convert', options: { format: 'bmp' } } as const;
@@ -34,7 +34,11 @@ afterEach(async () => {
 });
 
 function startProcess(nodeArguments: string[], environment: NodeJS.ProcessEnv = {}): ServerProcess {
-  const serverProcess = spawnServer(nodeArguments, { ...createProductionEnvironment(deployment), ...environment });
+  const serverProcess = spawnServer(nodeArguments, {
+    ...createProductionEnvironment(deployment),
+    DATABASE_POOL_SIZE: String(TEST_POOL_SIZE),
+    ...environment,
+  });
   serverProcesses.push(serverProcess);
   return serverProcess;
 }

@@ -12,8 +12,13 @@ export async function createTestDatabase(): Promise<TestDatabase> {
   const serverUrl = getDatabaseUrl();
   const databaseName = `pixmill_test_${randomBytes(8).toString('hex')}`;
   await runAdminStatement(serverUrl, `create database ${databaseName}`);
+  const dropStatement = `drop database if exists ${databaseName}`;
   return {
     url: replaceDatabaseName(serverUrl, databaseName),
-    drop: () => runAdminStatement(serverUrl, `drop database if exists ${databaseName} with (force)`),
+    // Unless the role is a superuser, FORCE is refused while autovacuum is connected. A plain DROP ends autovacuum.
+    drop: () =>
+      runAdminStatement(serverUrl, `${dropStatement} with (force)`).catch(() =>
+        runAdminStatement(serverUrl, dropStatement),
+      ),
   };
 }

@@ -8,6 +8,9 @@ import { createLogger } from '@pixmill/server/logger';
 import { type DevServer, type DevServerOptions, startDevServer } from '../../dev/server/start-dev-server';
 import { createTestDatabase } from './test-database';
 
+/** Four test files with two servers each then stay below PostgreSQL's default limit of 100 connections. */
+export const TEST_POOL_SIZE = 4;
+
 export type TestServerOptions = Omit<DevServerOptions, 'port'>;
 
 /** A throwaway database and storage directory, which any number of servers can share. */
@@ -37,7 +40,13 @@ export async function createTestDeployment(): Promise<TestDeployment> {
     database,
     storageDirectory,
     async startServer(options) {
-      const defaults = { databaseUrl, storageDirectory, logger: createLogger('error'), shutdownGraceMs: 100 };
+      const defaults = {
+        databaseUrl,
+        databasePoolSize: TEST_POOL_SIZE,
+        storageDirectory,
+        logger: createLogger('error'),
+        shutdownGraceMs: 100,
+      };
       const server = await startDevServer({ ...defaults, ...options, port: 0 });
       servers.push(server);
       return server;
