@@ -5,7 +5,7 @@ import { buffer } from 'node:stream/consumers';
 
 import { z } from 'zod';
 
-import { drawSampleEdit, drawSamplePicture } from './ai-stand-in-pictures';
+import { drawSampleEdit, drawSampleImage } from './ai-stand-in-images';
 
 /** A request as the stand-in received it. */
 export interface ModelRequest {
@@ -50,17 +50,17 @@ async function createImageReply({ path, fields, closed }: ModelRequest): Promise
   const { prompt, size } = imageRequestSchema.parse(fields);
   if (prompt.includes('[refuse]')) return createErrorReply(400, 'moderation_blocked', 'prompt contains [refuse]');
   if (prompt.includes('[fail]')) return createErrorReply(500, 'server_error', 'prompt contains [fail]');
-  if (prompt.includes('[malformed]')) return { status: 200, body: { data: [{ b64_json: btoa('not a picture') }] } };
+  if (prompt.includes('[malformed]')) return { status: 200, body: { data: [{ b64_json: btoa('not an image') }] } };
   if (prompt.includes('[slow]')) return closed.then(() => createErrorReply(504, 'timeout', 'prompt contains [slow]'));
 
   const [width = 0, height = 0] = size.split('x').map(Number);
   const source = path.endsWith('/edits') ? await editRequestSchema.parse(fields).image.arrayBuffer() : undefined;
-  const picture = source
+  const image = source
     ? await drawSampleEdit(Buffer.from(source), prompt, { width, height })
-    : await drawSamplePicture(prompt, { width, height });
+    : await drawSampleImage(prompt, { width, height });
   return {
     status: 200,
-    body: { created: Math.floor(Date.now() / 1000), data: [{ b64_json: picture.toString('base64') }] },
+    body: { created: Math.floor(Date.now() / 1000), data: [{ b64_json: image.toString('base64') }] },
   };
 }
 

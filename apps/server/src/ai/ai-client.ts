@@ -9,13 +9,13 @@ import { sanitizePrompt } from './sanitize-prompt';
 interface ImageRequest {
   prompt: string;
   dimensions: Dimensions;
-  /** The picture to edit, as a PNG of `dimensions`. Without it, the model generates a new picture. */
+  /** The image to edit, as a PNG of `dimensions`. Without it, the model generates a new image. */
   sourcePng?: Buffer;
   signal: AbortSignal;
 }
 
 export interface AiClient {
-  /** The side in px of the square picture for which the model was trained. */
+  /** The side in px of the square image for which the model was trained. */
   nativeSide: number;
   /** Returns the bytes that the model sent, not yet validated. Rejects with `TaskError` or the signal's reason. */
   requestImage(request: ImageRequest): Promise<Buffer>;

@@ -36,7 +36,7 @@ function createClient(variables: Record<string, string> = { AI_IMAGE_SIDE: '256'
   return client;
 }
 
-/** Edits a fixture and returns the picture that the model server received. */
+/** Edits a fixture and returns the image that the model server received. */
 async function captureModelInput(fixtureName: string): Promise<Sharp> {
   await editImage(createClient(), getFixturePath(fixtureName), { prompt: 'Make it night' }, context);
   return sharp(await (requests[0]?.fields.image as File).arrayBuffer());
@@ -69,7 +69,7 @@ describe('generateImage', () => {
     });
   });
 
-  it('writes no file if the reply is not a picture', async () => {
+  it('writes no file if the reply is not an image', async () => {
     const result = generateImage(createClient(), { prompt: '[malformed]', aspect: '1:1' }, context);
 
     await expect(result).rejects.toMatchObject({ code: 'AI_UNAVAILABLE' });
@@ -155,7 +155,7 @@ describe('writeModelImage', () => {
     expect((await readFile(context.outputPath)).includes('seed 42')).toBe(false);
   });
 
-  it('rejects a truncated picture', async () => {
+  it('rejects a truncated image', async () => {
     const reply = (await createBandedImage().toBuffer()).subarray(0, -80);
 
     await expect(writeModelImage(reply, { dimensions }, context.outputPath)).rejects.toMatchObject({

@@ -8,7 +8,7 @@ import type { AiClient } from './ai-client';
 import { computeModelDimensions } from './model-dimensions';
 import { writeModelImage } from './write-model-image';
 
-/** Generates a picture from `prompt` and crops it to exactly `aspect`. */
+/** Generates an image from `prompt` and crops it to exactly `aspect`. */
 export async function generateImage(
   client: AiClient,
   { prompt, aspect }: TextToImageOptions,

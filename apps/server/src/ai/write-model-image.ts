@@ -36,14 +36,14 @@ async function encodeJpeg(modelImage: Buffer, { dimensions, stretchedDimensions 
     .toBuffer();
 }
 
-/** Re-encodes a model's reply, which proves that it is a whole picture and drops the parameters that servers embed. */
+/** Re-encodes a model's reply, which proves that it is a whole image and drops the parameters that servers embed. */
 export async function writeModelImage(
   modelImage: Buffer,
   geometry: OutputGeometry,
   outputPath: string,
 ): Promise<TaskOutput> {
   const jpeg = await encodeJpeg(modelImage, geometry).catch((cause: unknown) => {
-    throw new TaskError('AI_UNAVAILABLE', 'b64_json of the model server is not a decodable picture', { cause });
+    throw new TaskError('AI_UNAVAILABLE', 'b64_json of the model server is not a decodable image', { cause });
   });
   await writeFile(outputPath, jpeg);
   return { format: 'jpg', mimeType: MIME_TYPES.jpg, sizeBytes: jpeg.byteLength, ...geometry.dimensions, notices: [] };

@@ -86,7 +86,7 @@ function createSvg({ width, height }: Dimensions, content: string): Buffer {
 }
 
 /** Draws a mountain lake whose colours and ridges follow from `prompt`, marked as a sample. Returns a PNG. */
-export function drawSamplePicture(prompt: string, dimensions: Dimensions): Promise<Buffer> {
+export function drawSampleImage(prompt: string, dimensions: Dimensions): Promise<Buffer> {
   const { width, height } = dimensions;
   const palette = selectPalette(prompt);
   const random = createRandom(prompt);
