@@ -1,18 +1,14 @@
 import type { Language } from '@pixmill/contract/languages';
 
-import englishMessages from './locales/en.json';
+import type englishMessages from './locales/en.json';
 
 export type Messages = typeof englishMessages;
 
-/** Returns the strings of the sign-in page and email, in English if `language` has no file. */
+/** Returns the strings of the sign-in page and email. */
 export async function loadMessages(language: Language): Promise<Messages> {
-  try {
-    // esbuild bundles every file that this template can name.
-    const locale: { default: Messages } = await import(`./locales/${language}.json`);
-    return locale.default;
-  } catch {
-    return englishMessages;
-  }
+  // esbuild bundles every file that this template can name.
+  const locale: { default: Messages } = await import(`./locales/${language}.json`);
+  return locale.default;
 }
 
 /** Returns `message` with its `{{duration}}` placeholder replaced, so that no locale needs plural forms. */
