@@ -1,4 +1,4 @@
-import { mkdir, utimes, writeFile } from 'node:fs/promises';
+import { mkdir, rm, utimes, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import { createLogger } from '@pixmill/server/logger';
@@ -106,6 +106,18 @@ describe('a full disk', () => {
 
     expect((await client.waitForTask(taskId)).state).toBe('done');
   });
+});
+
+it('refunds a deleted task whose output the storage has lost', async () => {
+  const client = await connectClient({});
+  const taskId = await client.submitTask(png, CONVERT_TO_JPG);
+  const status = await client.waitForTask(taskId);
+  await rm(path.join(deployment.storageDirectory, 'files'), { recursive: true });
+  await expect(client.downloadOutput(status)).rejects.toMatchObject({ status: 404 });
+
+  await client.deleteTask(taskId);
+
+  expect((await client.getQuota()).usedToday).toBe(0);
 });
 
 it('fails and refunds a task that exceeds its time limit', async () => {

@@ -8,9 +8,10 @@ import { createLogger } from '@pixmill/server/logger';
 import { sql } from 'drizzle-orm';
 import { afterAll, beforeAll, beforeEach, describe, expect, it } from 'vitest';
 
+import { getFixturePath } from '../fixtures/fixture-paths';
 import { type ApiClient, checkStatus, createApiClient } from '../support/api-client';
 import { CLOSING_BOUNDARY, openUpload } from '../support/open-upload';
-import { CONVERT_TO_JPG, createPng, createTruncatedJpeg } from '../support/sample-images';
+import { CONVERT_TO_JPG, createCombinedPdfRequest, createPng, createTruncatedJpeg } from '../support/sample-images';
 import { startTestServer, type TestServer } from '../support/test-server';
 import { waitUntil } from '../support/wait-until';
 
@@ -21,7 +22,7 @@ let server: TestServer;
 let client: ApiClient;
 
 beforeAll(async () => {
-  server = await startTestServer({ logger, metricsAddress: { host: '127.0.0.1', port: 0 } });
+  server = await startTestServer({ logger });
 });
 beforeEach(() => {
   client = createApiClient(server.url);
@@ -102,6 +103,48 @@ describe('requests', () => {
     expect((await fetch(`${server.url}/tasks/${randomUUID()}`, { method: 'DELETE', headers })).status).toBe(204);
   });
 
+  it('accepts a file part that has neither a file name nor a content type', async () => {
+    const request = openUpload(server.url, {}, 'name="file"');
+
+    request.end(Buffer.concat([png, Buffer.from(CLOSING_BOUNDARY)]));
+
+    expect(await readResponse(request)).toMatchObject({ status: 201 });
+  });
+
+  it('treats a null option as absent', async () => {
+    const taskId = await client.uploadFile(png);
+    const options = { width: 16, height: null, keepAspect: true, dpi: null };
+
+    await checkStatus(await client.send('POST', '/tasks', { taskId, tool: 'resize', options }), 202);
+
+    expect((await client.waitForTask(taskId)).output).toMatchObject({ width: 16, height: 12 });
+  });
+
+  it('refuses a trim that starts after the video as INVALID_REQUEST', async () => {
+    const options = { startMs: 50_000, endMs: 51_000, fps: 10, loop: 0, maxWidth: 480 } as const;
+
+    await expect(client.submitTask(getFixturePath('30fps.mp4'), { tool: 'video_gif', options })).rejects.toMatchObject({
+      status: 400,
+      errorCode: 'INVALID_REQUEST',
+    });
+  });
+
+  it('starts an upload that the restart of a combined PDF has left out', async () => {
+    const [taskId, pageTaskId] = [await client.uploadFile(png), await client.uploadFile(png)];
+    const corruptTaskId = await client.uploadFile(await createTruncatedJpeg());
+    await client.startTask(taskId, createCombinedPdfRequest([taskId, pageTaskId, corruptTaskId]));
+    await client.waitForTask(taskId);
+    await client.startTask(taskId, createCombinedPdfRequest([taskId]));
+
+    await client.startTask(pageTaskId, CONVERT_TO_JPG);
+
+    expect((await client.waitForTask(pageTaskId)).state).toBe('done');
+  });
+
+  it('answers HEAD /health', async () => {
+    expect((await client.send('HEAD', '/health')).status).toBe(200);
+  });
+
   it('refuses a malformed URL as INVALID_REQUEST', async () => {
     await expect(client.getTask('%E0%A4%A')).rejects.toMatchObject({ status: 400, errorCode: 'INVALID_REQUEST' });
   });
@@ -163,29 +206,6 @@ describe('the log', () => {
 
     expect(logLines.at(-1)).toContain('missing_table');
     expect(logLines.at(-1)).not.toContain('private-parameter');
-  });
-});
-
-describe('metrics', () => {
-  it('report queue depth, duration by tool and failures by code', async () => {
-    await client.submitTask(png, { tool: 'resize', options: { width: 8, keepAspect: true } });
-    await client.submitTask(await createTruncatedJpeg(), CONVERT_TO_JPG);
-    const readMetrics = async (): Promise<string[]> =>
-      (await (await fetch(server.metricsUrl ?? '')).text()).split('\n');
-
-    await expect
-      .poll(readMetrics, { timeout: 30_000 })
-      .toEqual(
-        expect.arrayContaining([
-          'pixmill_queue_depth{queue="image",state="queued"} 0',
-          'pixmill_task_duration_seconds_count{tool="resize"} 1',
-          'pixmill_task_failures_total{tool="convert",code="CORRUPT_FILE"} 1',
-        ]),
-      );
-  });
-
-  it('are not served by the public API', async () => {
-    expect((await client.send('GET', '/metrics')).status).toBe(404);
   });
 });
 

@@ -138,7 +138,7 @@ describe('once an address has used its uploads on both APIs', () => {
     expect((await postUpload(secondUrl)).status).toBe(201);
   });
 
-  it('believes X-Forwarded-For only from a trusted proxy', async () => {
+  it('reads X-Forwarded-For only from a trusted proxy', async () => {
     const headers = { 'x-forwarded-for': '203.0.113.7' };
 
     expect((await postUpload(firstUrl, headers)).status).toBe(429);

@@ -7,8 +7,8 @@ import { collectDefaultMetrics, Counter, exponentialBuckets, Gauge, Histogram, R
 import type { Database } from './database/connect';
 import { closeServer, listen, type ListenAddress } from './http/listen';
 import type { Stop } from './repeat';
-import { QUEUE_NAMES } from './tasks/placement';
 import { tasks } from './tasks/schema';
+import { QUEUE_NAMES } from './tasks/select-queue';
 import { ACTIVE_STATES } from './tasks/task';
 
 export interface Metrics {

@@ -11,7 +11,7 @@ import { createMetrics, serveMetrics } from './metrics';
 import type { Stop } from './repeat';
 import type { Storage } from './storage/storage';
 import { startSweeping } from './sweep';
-import { QUEUE_NAMES } from './tasks/placement';
+import { QUEUE_NAMES } from './tasks/select-queue';
 import { listenForTaskEvents } from './tasks/task-events';
 import { startWorker, type WorkerOptions } from './worker/start-worker';
 

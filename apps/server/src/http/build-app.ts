@@ -18,7 +18,7 @@ import { createRateLimitStore } from './rate-limit-store';
 import type { Accounts, ApiInstance } from './types';
 
 export interface AppOptions extends TaskRouteOptions {
-  /** The addresses or CIDR ranges of the proxies whose X-Forwarded-For header is believed. */
+  /** The addresses or CIDR ranges of the proxies whose X-Forwarded-For header is trusted. */
   trustedProxies: string[];
   /** Registers further plugins before any route. */
   registerPlugins?: (app: ApiInstance) => Promise<void>;

@@ -9,6 +9,8 @@ export function registerHealthRoute(app: ApiInstance, database: Database): void 
   app.get(
     '/health',
     {
+      // Uptime monitors send HEAD.
+      exposeHeadRoute: true,
       schema: {
         summary: 'Check that the database and a worker are ready',
         security: [],

@@ -3,8 +3,8 @@ import { randomUUID } from 'node:crypto';
 import { eq, sql } from 'drizzle-orm';
 
 import type { Queryable } from '../database/connect';
-import type { Placement } from './placement';
 import { type Task, tasks } from './schema';
+import type { QueueSelection } from './select-queue';
 
 /**
  * Gives the task a new `runId` and adds the job that executes it; `changes` are written with it. The task's row is the
@@ -13,7 +13,7 @@ import { type Task, tasks } from './schema';
 export async function enqueueTask(
   transaction: Queryable,
   taskId: string,
-  { queueName, priority }: Placement,
+  { queueName, priority }: QueueSelection,
   changes: Partial<Task>,
 ): Promise<void> {
   const runId = randomUUID();

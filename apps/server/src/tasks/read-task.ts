@@ -67,6 +67,8 @@ export async function openTaskOutput(
   try {
     return { output: task.output, stream: await storage.openReadStream(getOutputKey(task.runId)) };
   } catch (error) {
+    // The server cannot deliver the output, so the task stays refundable.
+    await database.update(tasks).set({ isOutputRequested: false }).where(matchTask(reference));
     throw error instanceof MissingFileError ? createNoOutputError() : error;
   }
 }

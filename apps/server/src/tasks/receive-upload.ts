@@ -17,6 +17,13 @@ import { getInputKey } from './task';
 const MAX_FILE_BYTES = MAX_VIDEO_BYTES;
 const MAX_BODY_BYTES = MAX_FILE_BYTES + BYTES_PER_MB;
 
+const MULTIPART_OPTIONS = {
+  limits: { fileSize: MAX_FILE_BYTES, fieldSize: 1024, parts: 10 },
+  // By default a part without a file name is a text field, which would refuse `curl -F 'file=<photo.png'`.
+  isPartAFile: (fieldName?: string, _contentType?: string, fileName?: string): boolean =>
+    fieldName === 'file' || fileName !== undefined,
+};
+
 /** A failed system call, such as a write to a full disk, is the server's fault; a parser error is the client's. */
 function isSystemError(error: unknown): boolean {
   return error instanceof Error && 'syscall' in error;
@@ -34,7 +41,7 @@ async function writeFilePart(request: FastifyRequest, filePath: string): Promise
 
   let fileCount = 0;
   try {
-    for await (const part of request.parts({ limits: { fileSize: MAX_FILE_BYTES, fieldSize: 1024, parts: 10 } })) {
+    for await (const part of request.parts(MULTIPART_OPTIONS)) {
       if (part.type === 'field') continue;
       if (part.fieldname !== 'file' || ++fileCount > 1) {
         throw new ApiError('INVALID_REQUEST', 'the body must have exactly one file part, named "file"');

@@ -4,7 +4,7 @@ import { TASK_STATES, type TaskOutput } from '@pixmill/contract/tasks';
 import { boolean, index, integer, json, pgTable, real, text, timestamp, uuid } from 'drizzle-orm/pg-core';
 
 import type { FileInfo } from '../imaging/types';
-import type { QueueName } from './placement';
+import type { QueueName } from './select-queue';
 
 export const tasks = pgTable(
   'tasks',

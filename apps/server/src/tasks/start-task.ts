@@ -12,8 +12,8 @@ import type { FileInfo } from '../imaging/types';
 import { debitUnits, getUsage, hasDebit, lockInstall, type Usage } from '../quota/ledger';
 import type { ServerContext } from '../server-context';
 import { enqueueTask } from './enqueue-task';
-import { placeTask } from './placement';
 import { type Task, tasks } from './schema';
+import { selectQueue } from './select-queue';
 import { createNotFoundError, getInputTaskIds, matchTask, type TaskReference } from './task';
 
 function isStartable({ state }: Task): boolean {
@@ -33,25 +33,35 @@ async function createTaskWithoutInput(transaction: Queryable, reference: TaskRef
   await transaction.insert(tasks).values({ id: taskId, installId, createdAt: now }).onConflictDoNothing();
 }
 
-/** Returns the file of `upload`, after checking that the task `taskId` can use it for `tool`. */
+/** A page that a restart has left out keeps its `parentId`, so the parent's current request decides. */
+async function isPageInUse(transaction: Queryable, { id, installId }: Task, parentId: string): Promise<boolean> {
+  const [parent] = await transaction
+    .select()
+    .from(tasks)
+    .where(matchTask({ taskId: parentId, installId }));
+  if (!parent?.request || isStartable(parent)) return false;
+  return getInputTaskIds(parentId, parent.request).includes(id);
+}
+
+/** Returns the file of `upload`, after checking that the task `taskId` can use it for `tool` and `options`. */
 async function getUsableInput(
   transaction: Queryable,
   upload: Task,
   taskId: string,
-  { tool }: ToolRequest,
+  { tool, options }: ToolRequest,
 ): Promise<FileInfo> {
-  const { id, installId, parentId, input } = upload;
+  const { id, parentId, input } = upload;
   if (!input) throw new ApiError('TASK_CONFLICT', `task ${id} has no upload for tool ${tool}`);
   if (!isStartable(upload)) throw new ApiError('TASK_CONFLICT', `task ${id} is already ${upload.state}`);
-  if (parentId !== null && parentId !== taskId) {
-    const [parent] = await transaction
-      .select()
-      .from(tasks)
-      .where(matchTask({ taskId: parentId, installId }));
-    if (parent && !isStartable(parent)) throw new ApiError('TASK_CONFLICT', `task ${id} is a page of task ${parentId}`);
+  if (parentId !== null && parentId !== taskId && (await isPageInUse(transaction, upload, parentId))) {
+    throw new ApiError('TASK_CONFLICT', `task ${id} is a page of task ${parentId}`);
   }
   if (isVideoFormat(input.format) !== (tool === 'video_gif')) {
     throw new ApiError('UNSUPPORTED_FORMAT', `tool ${tool} does not accept the format ${input.format} of task ${id}`);
+  }
+  const { durationMs = 0 } = input;
+  if (tool === 'video_gif' && options.startMs >= durationMs) {
+    throw new ApiError('INVALID_REQUEST', `options.startMs ${options.startMs} is not before durationMs ${durationMs}`);
   }
   return input;
 }
@@ -103,7 +113,7 @@ export function startTask(
     const inputs = await attachInputs(transaction, task, request);
     const units = computeUnitCost(request.tool, inputs.length);
     const usage = await debitUnits(transaction, identity, { taskId, units }, now);
-    await enqueueTask(transaction, taskId, placeTask(request, inputs), {
+    await enqueueTask(transaction, taskId, selectQueue(request, inputs), {
       request,
       userId: identity.user?.userId,
       parentId: null,

@@ -6,6 +6,7 @@ import {
   uploadResponseSchema,
 } from '@pixmill/contract/tasks';
 import { isAiTool } from '@pixmill/contract/tools';
+import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
 
 import { ApiError } from '../http/api-error';
@@ -28,6 +29,16 @@ const MINUTE_MS = 60_000;
 const paramsSchema = z.object({ taskId: z.uuid().toLowerCase() });
 const waitQuerySchema = z.object({ waitMs: z.coerce.number().int().min(0).max(MAX_WAIT_MS).default(0) });
 
+const optionsBodySchema = z.looseObject({ options: z.record(z.string(), z.unknown()) });
+
+/** Many JSON serializers write an unset property as null. */
+async function omitNullOptions(request: FastifyRequest): Promise<void> {
+  const { data: body } = optionsBodySchema.safeParse(request.body);
+  if (!body) return;
+  const options = Object.fromEntries(Object.entries(body.options).filter(([, value]) => value !== null));
+  request.body = { ...body, options };
+}
+
 export function registerTaskRoutes(app: ApiInstance, context: ServerContext, options: TaskRouteOptions): void {
   const { aiAvailable, uploadsPerMinute, tasksPerMinute } = options;
 
@@ -44,6 +55,7 @@ export function registerTaskRoutes(app: ApiInstance, context: ServerContext, opt
     '/tasks',
     {
       config: { rateLimit: { max: tasksPerMinute, timeWindow: MINUTE_MS } },
+      preValidation: omitNullOptions,
       schema: {
         summary: 'Debit the quota and queue a task',
         body: startTaskRequestSchema,

@@ -5,7 +5,7 @@ import { z } from 'zod';
 
 import { createQueueLogger } from '../logger';
 import { repeatAction, type Stop } from '../repeat';
-import type { QueueName } from '../tasks/placement';
+import type { QueueName } from '../tasks/select-queue';
 import { runTask, type WorkerContext } from './run-task';
 
 const RESTART_DELAY_MS = 1000;

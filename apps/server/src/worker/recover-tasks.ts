@@ -6,8 +6,8 @@ import { and, inArray, lt, type SQL, sql } from 'drizzle-orm';
 import { type Queryable, runTransaction } from '../database/connect';
 import type { ServerContext } from '../server-context';
 import { enqueueTask } from '../tasks/enqueue-task';
-import { PRIORITIES } from '../tasks/placement';
 import { type Task, tasks } from '../tasks/schema';
+import { PRIORITIES } from '../tasks/select-queue';
 import { ACTIVE_STATES, getOutputKey } from '../tasks/task';
 import { failRun } from './task-transitions';
 

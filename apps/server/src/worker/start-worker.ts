@@ -2,7 +2,7 @@ import { startImaging, stopImaging } from '../imaging/runtime';
 import type { Stop } from '../repeat';
 import type { ServerContext } from '../server-context';
 import { StartupError } from '../startup-error';
-import { QUEUE_NAMES, type QueueName } from '../tasks/placement';
+import { QUEUE_NAMES, type QueueName } from '../tasks/select-queue';
 import { consumeQueue } from './consume-queue';
 import { startHeartbeat } from './heartbeat';
 import type { WorkerContext } from './run-task';

@@ -6,8 +6,8 @@ import { and, eq, inArray, ne, type SQL, sql } from 'drizzle-orm';
 import { commitAsynchronously, type Database, type Queryable, runTransaction } from '../database/connect';
 import { refundTasks } from '../quota/ledger';
 import { enqueueTask } from '../tasks/enqueue-task';
-import { PRIORITIES } from '../tasks/placement';
 import { tasks } from '../tasks/schema';
+import { PRIORITIES } from '../tasks/select-queue';
 import { ACTIVE_STATES } from '../tasks/task';
 import { notifyTaskEnded } from '../tasks/task-events';
 

@@ -8,7 +8,7 @@ import type { FileInfo } from '../imaging/types';
 export const QUEUE_NAMES = ['image', 'large', 'video', 'ai'] as const;
 export type QueueName = (typeof QUEUE_NAMES)[number];
 
-export interface Placement {
+export interface QueueSelection {
   queueName: QueueName;
   /** Lower values run first within the queue. */
   priority: number;
@@ -26,7 +26,7 @@ function computePeakPixelCount(request: ToolRequest, input: FileInfo): number {
   return Math.max(input.width * input.height, output.width * output.height) * input.frameCount;
 }
 
-export function placeTask(request: ToolRequest, inputs: readonly FileInfo[]): Placement {
+export function selectQueue(request: ToolRequest, inputs: readonly FileInfo[]): QueueSelection {
   if (isAiTool(request.tool)) return { queueName: 'ai', priority: PRIORITIES.normal };
   if (request.tool === 'video_gif') return { queueName: 'video', priority: PRIORITIES.normal };
 
