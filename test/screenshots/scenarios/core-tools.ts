@@ -79,7 +79,7 @@ export const scenarios: Scenario[] = [
       await app.pressControl(app.t('compress.modes.quality'));
       await captureScreen('compress-quality');
       await app.pressControl(app.t('compress.modes.target'));
-      await app.getField(app.t('compress.target')).fill('800');
+      await app.getField(app.t('compress.target')).fill('500');
       await app.getField(app.t('compress.target')).blur();
       await captureScreen('compress-target');
       await app.getField(app.t('compress.target')).fill('20');

@@ -45,6 +45,12 @@ describe('formatters', () => {
     expect(formatChange(before, after)).toBe(expected);
   });
 
+  it('separates a Latin detail from the number after it in a right-to-left layout', async () => {
+    const { joinDetails } = await createTestFormatters('ar', true);
+
+    expect(joinDetails('PDF', undefined, '4 صفحات')).toBe('PDF \u200F· 4 صفحات');
+  });
+
   it('keeps the width first in a right-to-left layout', async () => {
     const { formatDimensions } = await createTestFormatters('ur', true);
 

@@ -22,6 +22,8 @@ export interface Formatters {
   formatDimensions(dimensions: Dimensions): string;
   /** 4000 is "4.0 s". */
   formatSeconds(durationMs: number): string;
+  /** Joins short facts, such as "PDF · 4 pages", and leaves out the absent ones. */
+  joinDetails(...details: (string | false | undefined)[]): string;
   formatTime(date: Date): string;
   formatDate(date: Date): string;
 }
@@ -71,6 +73,9 @@ export function createFormatters(t: TFunction, language: string, dateLocale: str
     formatDimensions: ({ width, height }) =>
       keepLeftToRight(`${pixelFormat.format(width)} × ${pixelFormat.format(height)}`),
     formatSeconds: (durationMs) => `${secondsFormat.format(durationMs / 1000)}\u00A0${t('common.units.seconds')}`,
+    // Without the right-to-left mark, a number would attach to a Latin word before the separator.
+    joinDetails: (...details) =>
+      details.filter((detail) => typeof detail === 'string').join(isRtl ? ' \u200F· ' : ' · '),
     formatTime: (date) => timeFormat.format(date),
     formatDate: (date) => dateFormat.format(date),
   };

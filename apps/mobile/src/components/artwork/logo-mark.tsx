@@ -1,15 +1,7 @@
+import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import Svg from 'react-native-svg';
 
-import { Landscape } from './landscape';
-
+/** The app's icon with rounded corners, as on the splash screen. */
 export function LogoMark({ size }: { size: number }): ReactElement {
-  return (
-    <View aria-hidden>
-      <Svg width={size} height={size}>
-        <Landscape x={size / 2} y={size / 2} size={size} />
-      </Svg>
-    </View>
-  );
+  return <Image aria-hidden source={require('../../../assets/splash.png')} style={{ width: size, height: size }} />;
 }

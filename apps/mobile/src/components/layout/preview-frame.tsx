@@ -10,7 +10,9 @@ import { useIsTablet } from './use-is-tablet';
 
 const FRAME_PADDING = SPACING.sm;
 const MIN_HEIGHT = 150;
-const TABLET_HEIGHT_RATIO = 0.72;
+const TABLET_HEIGHT_RATIO = 0.66;
+/** A picture may exceed the maximum height by this factor, which looks better than thin bars at its sides. */
+const HEIGHT_TOLERANCE = 1.15;
 
 interface PreviewFrameProps {
   /** Width divided by height of the content. */
@@ -40,7 +42,11 @@ export function PreviewFrame({
   const maxHeight = window.height * (useIsTablet() ? TABLET_HEIGHT_RATIO : maxHeightRatio);
   // A phone's width is the first estimate, so that the content below does not move after the first layout.
   const [width, setWidth] = useState(window.width - 2 * (SPACING.lg + FRAME_PADDING));
-  const contentHeight = Math.min(width / aspectRatio, Math.max(maxHeight, MIN_HEIGHT));
+  const fullWidthHeight = width / aspectRatio;
+  const contentHeight =
+    fullWidthHeight <= maxHeight * HEIGHT_TOLERANCE
+      ? fullWidthHeight
+      : Math.min(fullWidthHeight, Math.max(maxHeight, MIN_HEIGHT));
   return (
     <View style={styles.frame}>
       <View

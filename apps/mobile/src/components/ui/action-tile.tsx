@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { createThemedStyles } from '@/theme/theme';
 import { RADII, SPACING } from '@/theme/tokens';
@@ -8,6 +8,8 @@ import { RADII, SPACING } from '@/theme/tokens';
 import { Icon } from './icon';
 import { Text } from './text';
 import { Touchable } from './touchable';
+
+const MIN_TILE_WIDTH = 76;
 
 interface ActionTileProps {
   icon: LucideIcon;
@@ -21,8 +23,9 @@ interface ActionTileProps {
 /** An icon above a label, inside an `ActionTileRow`. */
 export function ActionTile({ icon, label, onPress, isOnSurface, isDirectional }: ActionTileProps): ReactElement {
   const styles = useStyles();
+  const minWidth = MIN_TILE_WIDTH * useWindowDimensions().fontScale;
   return (
-    <Touchable onPress={onPress} style={[styles.tile, isOnSurface && styles.filledTile]}>
+    <Touchable onPress={onPress} style={[styles.tile, { minWidth }, isOnSurface && styles.filledTile]}>
       <Icon icon={icon} size={22} isDirectional={isDirectional} />
       <Text variant="caption" weight="500" isCentered>
         {label}
@@ -31,7 +34,7 @@ export function ActionTile({ icon, label, onPress, isOnSurface, isDirectional }:
   );
 }
 
-/** Up to three tiles a line; wraps if their labels need the width. */
+/** Tiles of equal width, which wrap at large font sizes. */
 export function ActionTileRow({ children }: { children: ReactNode }): ReactElement {
   return <View style={useStyles().row}>{children}</View>;
 }
@@ -40,11 +43,10 @@ const useStyles = createThemedStyles((colors) => ({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   tile: {
     flexGrow: 1,
-    minWidth: '30%',
-    maxWidth: '100%',
+    flexBasis: 0,
     alignItems: 'center',
     gap: SPACING.xs,
-    paddingHorizontal: SPACING.sm,
+    paddingHorizontal: SPACING.xs,
     paddingVertical: SPACING.md,
     borderRadius: RADII.field + 2,
     backgroundColor: colors.surface,

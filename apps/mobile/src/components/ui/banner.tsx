@@ -21,7 +21,7 @@ interface BannerProps {
   title: string;
   description?: string;
   tone?: keyof typeof TONES;
-  action?: { label: string; onPress: () => void };
+  action?: { label: string; detail?: string; onPress: () => void };
 }
 
 /** A notice inside the page, with its next step as a button. */
@@ -43,9 +43,7 @@ export function Banner({ icon, title, description, tone = 'warning', action }: B
             {description}
           </Text>
         )}
-        {action && (
-          <Button label={action.label} onPress={action.onPress} variant="surface" size="small" style={styles.action} />
-        )}
+        {action && <Button {...action} variant="surface" size="small" style={styles.action} />}
       </View>
     </View>
   );

@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
+import { useFormatters } from '@/i18n/use-formatters';
 import { useTheme } from '@/theme/theme';
 import { type ColorName, RADII, SIZES, SPACING } from '@/theme/tokens';
 
@@ -50,6 +51,7 @@ export function Button({
   ...props
 }: ButtonProps): ReactElement {
   const { colors } = useTheme();
+  const { joinDetails } = useFormatters();
   const { background, foreground } = VARIANTS[variant];
   const textColor = isDisabled ? 'textSecondary' : foreground;
   const isLarge = size === 'large';
@@ -79,7 +81,7 @@ export function Button({
         {label}
         {detail && (
           <Text variant="label" weight="500" color={textColor}>
-            {`  ·\u00A0${detail.replaceAll(' ', '\u00A0')}`}
+            {` ${joinDetails('', detail.replaceAll(' ', '\u00A0'))}`}
           </Text>
         )}
       </Text>

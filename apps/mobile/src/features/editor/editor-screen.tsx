@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { Backdrop } from '@/components/layout/backdrop';
 import { Screen } from '@/components/layout/screen';
 import { PickerNotices } from '@/features/picker/picker-notices';
 import { SourceCard } from '@/features/picker/source-card';
@@ -39,10 +40,10 @@ function EditorContent({ sessionId }: { sessionId: string | undefined }): ReactE
       );
     default:
       return (
-        <Screen title={t('tools.editor.name')} subtitle={t('tools.editor.summary')}>
+        <Screen title={t('tools.editor.name')} subtitle={t('tools.editor.summary')} backdrop={<Backdrop />}>
           {session.status === 'failed' && <OpenFailureBanner error={session.error} inputs={inputs.files} />}
           <UnsavedEditList />
-          <SourceCard inputs={inputs} />
+          <SourceCard inputs={inputs} isFullHeight />
           <PickerNotices inputs={inputs} />
         </Screen>
       );

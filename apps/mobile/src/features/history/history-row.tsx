@@ -1,12 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import Trash from 'lucide-react-native/icons/trash';
-import { memo, type ReactElement, useEffect, useRef, useState } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import { Divider } from '@/components/ui/divider';
-import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { Thumbnail } from '@/components/ui/thumbnail';
 import { Touchable } from '@/components/ui/touchable';
@@ -15,10 +12,11 @@ import { useJob } from '@/features/jobs/job-store';
 import { TOOL_CATALOG } from '@/features/tool-screen/tool-catalog';
 import { useFormatters } from '@/i18n/use-formatters';
 import { useServices } from '@/services/services-context';
-import { createThemedStyles, useTheme } from '@/theme/theme';
+import { createThemedStyles } from '@/theme/theme';
 import { RADII, SPACING } from '@/theme/tokens';
 
 import { describeJob } from './describe-job';
+import { SwipeToDelete } from './swipe-to-delete';
 import { useDeleteJobs } from './use-delete-jobs';
 
 const THUMBNAIL_SIZE = 54;
@@ -81,34 +79,11 @@ export const HistoryRow = memo(function HistoryRow({
   onRequestDelete,
 }: HistoryRowProps): ReactElement | null {
   const { t } = useTranslation();
-  const { isRtl } = useTheme();
   const styles = useStyles();
   const navigation = useNavigation();
   const deleteJobs = useDeleteJobs();
   const job = useJob(jobId);
-  const swipeableRef = useRef<SwipeableMethods>(null);
-  const [swipedJobId, setSwipedJobId] = useState<string>();
-  const isSwiped = swipedJobId === jobId;
-  // The list recycles this row for other jobs, which must not appear swiped open.
-  useEffect(() => swipeableRef.current?.reset(), [jobId]);
   if (!job) return null;
-
-  function renderDeleteAction(): ReactElement {
-    return (
-      <View aria-hidden={!isSwiped} style={styles.deleteArea}>
-        <Touchable onPress={() => deleteJobs([jobId])} style={styles.deleteButton}>
-          <Icon icon={Trash} color="surface" />
-          <Text variant="caption" weight="500" color="surface" maxFontSizeMultiplier={1.2}>
-            {t('common.delete')}
-          </Text>
-        </Touchable>
-      </View>
-    );
-  }
-
-  function openJob(): void {
-    if (!isSwiped) navigation.navigate(job && isJobActive(job) ? 'JobProgress' : 'Result', { jobId });
-  }
 
   return (
     <View style={[styles.card, isFirst && styles.firstCard, isLast && styles.lastCard]}>
@@ -117,27 +92,20 @@ export const HistoryRow = memo(function HistoryRow({
           <Divider startInset={THUMBNAIL_SIZE + 2 * SPACING.md} />
         </View>
       )}
-      <Swipeable
-        ref={swipeableRef}
-        overshootLeft={false}
-        overshootRight={false}
-        renderLeftActions={isRtl ? renderDeleteAction : undefined}
-        renderRightActions={isRtl ? undefined : renderDeleteAction}
-        onSwipeableOpenStartDrag={() => setSwipedJobId(jobId)}
-        onSwipeableClose={() => setSwipedJobId(undefined)}
-        childrenContainerStyle={styles.foreground}
-      >
-        <Touchable
-          testID="history-row"
-          onPress={openJob}
-          onLongPress={() => !isSwiped && onRequestDelete(jobId)}
-          accessibilityActions={[{ name: 'delete', label: t('common.delete') }]}
-          onAccessibilityAction={() => onRequestDelete(jobId)}
-          style={styles.row}
-        >
-          <RowContent job={job} />
-        </Touchable>
-      </Swipeable>
+      <SwipeToDelete itemId={jobId} onDelete={() => deleteJobs([jobId])}>
+        {(isSwiped) => (
+          <Touchable
+            testID="history-row"
+            onPress={() => !isSwiped && navigation.navigate(isJobActive(job) ? 'JobProgress' : 'Result', { jobId })}
+            onLongPress={() => !isSwiped && onRequestDelete(jobId)}
+            accessibilityActions={[{ name: 'delete', label: t('common.delete') }]}
+            onAccessibilityAction={() => onRequestDelete(jobId)}
+            style={styles.row}
+          >
+            <RowContent job={job} />
+          </Touchable>
+        )}
+      </SwipeToDelete>
     </View>
   );
 });
@@ -147,7 +115,6 @@ const useStyles = createThemedStyles((colors) => ({
   firstCard: { borderTopStartRadius: RADII.card, borderTopEndRadius: RADII.card },
   lastCard: { borderBottomStartRadius: RADII.card, borderBottomEndRadius: RADII.card },
   divider: { paddingEnd: SPACING.lg },
-  foreground: { backgroundColor: colors.surface },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, padding: SPACING.md, paddingEnd: SPACING.lg },
   texts: { flex: 1 },
   line: {
@@ -159,15 +126,4 @@ const useStyles = createThemedStyles((colors) => ({
   },
   detailLine: { flexDirection: 'row' },
   shrinkable: { flexShrink: 1 },
-  deleteArea: { padding: SPACING.sm },
-  deleteButton: {
-    flex: 1,
-    minWidth: 76,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: 2,
-    paddingHorizontal: SPACING.sm,
-    borderRadius: RADII.field,
-    backgroundColor: colors.danger,
-  },
 }));

@@ -20,7 +20,7 @@ import { useJobRoute } from './use-job-route';
 
 export function JobProgressScreen({ route }: RootScreenProps<'JobProgress'>): ReactElement {
   const { t } = useTranslation();
-  const { formatBytes } = useFormatters();
+  const { formatBytes, joinDetails } = useFormatters();
   const runner = useJobRunner();
   const job = useJobRoute(route.params.jobId, 'JobProgress');
   if (!job) return <Screen title={t('jobs.progress')} />;
@@ -31,7 +31,7 @@ export function JobProgressScreen({ route }: RootScreenProps<'JobProgress'>): Re
       title={getJobTitle(t, job)}
       subtitle={
         inputBytes > 0
-          ? `${t('common.fileCount', { count: job.items.length })} · ${formatBytes(inputBytes)}`
+          ? joinDetails(t('common.fileCount', { count: job.items.length }), formatBytes(inputBytes))
           : undefined
       }
       backdrop={<JobBackdrop thumbnailPath={getThumbnailPath(job)} />}

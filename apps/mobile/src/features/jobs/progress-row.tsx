@@ -38,7 +38,7 @@ export const ProgressRow = memo(function ProgressRow({
 }: ProgressRowProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { formatBytes, formatPercent } = useFormatters();
+  const { formatBytes, formatPercent, joinDetails } = useFormatters();
   const fraction = useItemFraction(jobId, item.id);
   const state = item.state === 'failed' && !hasItemFailed(item) ? 'queued' : item.state;
   // Most tools report no progress while they process, and show a spinner instead.
@@ -47,7 +47,7 @@ export const ProgressRow = memo(function ProgressRow({
   function getStatusText(): string {
     if (state === 'failed') return getErrorMessage(t, item.errorCode);
     const stateText = t(`jobs.itemStates.${state}`, { percent: formatPercent(fraction) });
-    return item.output ? `${stateText} · ${formatBytes(item.output.sizeBytes)}` : stateText;
+    return joinDetails(stateText, item.output && formatBytes(item.output.sizeBytes));
   }
 
   function renderAccessory(): ReactNode {

@@ -43,5 +43,12 @@ const styles = StyleSheet.create({
   scroller: { flexGrow: 0, flexShrink: 1, marginEnd: 6 - REMOVE_OVERHANG + SPACING.sm },
   tiles: { paddingEnd: REMOVE_OVERHANG - 6 },
   row: { flexDirection: 'row' },
-  count: { flexGrow: 1, height: 60, alignItems: 'flex-end', justifyContent: 'center', paddingHorizontal: SPACING.xs },
+  count: {
+    flexGrow: 1,
+    height: 60,
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+    paddingStart: SPACING.md,
+    paddingEnd: SPACING.xs,
+  },
 });

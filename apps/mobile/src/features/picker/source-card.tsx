@@ -12,16 +12,23 @@ import { SPACING } from '@/theme/tokens';
 import { SourceTiles } from './source-tiles';
 import type { ToolInputs } from './use-tool-inputs';
 
+interface SourceCardProps {
+  inputs: ToolInputs;
+  /** Fills a screen that has no options below the card. */
+  isFullHeight?: boolean;
+}
+
 /** Stands in the preview's position until there is an input, and offers Photos, Files and Camera. */
-export function SourceCard({ inputs }: { inputs: ToolInputs }): ReactElement {
+export function SourceCard({ inputs, isFullHeight }: SourceCardProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const isTablet = useIsTablet();
+  const phoneArtworkHeight = isFullHeight ? 128 : 108;
   const kind = inputs.maxCount > 1 ? 'images' : inputs.mediaKind;
   return (
-    <Card>
+    <Card style={isFullHeight && styles.fullHeight}>
       <View style={[styles.introduction, isTablet && styles.tabletIntroduction]}>
-        <PhotoStackArtwork kind={kind} height={isTablet ? 180 : 108} />
+        <PhotoStackArtwork kind={kind} height={isTablet ? 180 : phoneArtworkHeight} />
         <Text role="heading" variant="heading" isCentered style={styles.title}>
           {t(`picker.emptyTitle.${kind}`)}
         </Text>
@@ -44,7 +51,8 @@ export function SourceCard({ inputs }: { inputs: ToolInputs }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  introduction: { alignItems: 'center', gap: 2, paddingBottom: SPACING.xs },
+  fullHeight: { flexGrow: 1 },
+  introduction: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 2, paddingBottom: SPACING.xs },
   tabletIntroduction: { paddingVertical: 2 * SPACING.xxl },
   title: { marginTop: SPACING.sm },
   importing: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: SPACING.sm, minHeight: 67 },

@@ -21,7 +21,7 @@ const rememberedSchema = z.object({ keepAspect: z.boolean() });
 
 export function ResizeScreen(): ReactElement {
   const { t } = useTranslation();
-  const { formatDimensions } = useFormatters();
+  const { formatDimensions, joinDetails } = useFormatters();
   const inputs = useToolInputs('resize');
   const submitJob = useSubmitJob();
   const { files, selectedFile } = inputs;
@@ -58,7 +58,7 @@ export function ResizeScreen(): ReactElement {
     <ToolScreen
       tool="resize"
       inputs={inputs}
-      subtitle={source && `${t('picker.imageCount', { count: files.length })} · ${formatDimensions(source)}`}
+      subtitle={source && joinDetails(t('picker.imageCount', { count: files.length }), formatDimensions(source))}
       preview={selectedFile && <InputPreview file={selectedFile} outputDimensions={output} />}
       submitLabel={
         output && changesSize && files.length === 1

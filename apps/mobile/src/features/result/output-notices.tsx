@@ -39,7 +39,8 @@ export function OutputNotices({ job, item }: { job: Job; item: JobItem }): React
   const reduceAction =
     isConnected && canReduceDimensions(job, item)
       ? {
-          label: `${t('notices.reduceDimensions')} ·\u00A0${cost.replaceAll(' ', '\u00A0')}`,
+          label: t('notices.reduceDimensions'),
+          detail: cost,
           onPress: reduceDimensions,
         }
       : undefined;

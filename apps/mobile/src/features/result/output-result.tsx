@@ -42,7 +42,7 @@ const PREVIEW_HEIGHT_RATIOS = { single: 0.39, batch: 0.31, withFailures: 0.28 };
 
 function useSubtitle(job: Job): string {
   const { t } = useTranslation();
-  const { formatBytes } = useFormatters();
+  const { formatBytes, joinDetails } = useFormatters();
   const count = getOutputs(job).length;
   if (count < job.items.length && !isCombinedPdf(job))
     return t('jobs.doneCount', { done: count, total: job.items.length });
@@ -51,7 +51,7 @@ function useSubtitle(job: Job): string {
   const size = showsSavings
     ? t('result.smallerBy', { size: formatBytes(inputBytes - outputBytes) })
     : formatBytes(outputBytes);
-  return `${t('common.fileCount', { count })} · ${size}`;
+  return joinDetails(t('common.fileCount', { count }), size);
 }
 
 interface OutputResultProps {

@@ -27,16 +27,16 @@ interface SizeCardProps {
 /** The sizes before and after, with the output's name, format and dimensions. */
 export function SizeCard({ job, item, output }: SizeCardProps): ReactElement {
   const { t } = useTranslation();
-  const { splitBytes, formatChange, formatDimensions } = useFormatters();
+  const { splitBytes, formatChange, formatDimensions, joinDetails } = useFormatters();
   const inputBytes = isCombinedPdf(job) ? sumJobSizes(job).inputBytes : item.input?.sizeBytes;
   const showsSavings = isInputReplaced(job) && inputBytes !== undefined && output.sizeBytes < inputBytes;
   const dimensions = output.format === 'pdf' ? undefined : getDimensions(output);
-  const details = [
+  const details = joinDetails(
     output.format.toUpperCase(),
     isCombinedPdf(job) && t('history.pageCount', { count: job.items.length }),
     dimensions && formatDimensions(dimensions),
     output.notices.includes('location_removed') && t('notices.locationRemoved'),
-  ].filter(Boolean);
+  );
 
   return (
     <Card>
@@ -64,7 +64,7 @@ export function SizeCard({ job, item, output }: SizeCardProps): ReactElement {
           {output.name}
         </Text>
         <Text variant="label" color="textSecondary">
-          {details.join(' · ')}
+          {details}
         </Text>
       </View>
     </Card>

@@ -50,7 +50,7 @@ export function ToolScreen({
   children,
 }: ToolScreenProps): ReactElement {
   const { t } = useTranslation();
-  const { formatBytes } = useFormatters();
+  const { formatBytes, joinDetails } = useFormatters();
   const { files } = useServices();
   const serverStatus = useServerStatus();
   const [isSubmitting, setIsSubmitting] = useState(false);
@@ -58,10 +58,10 @@ export function ToolScreen({
   const selectedFile = inputs?.selectedFile;
   const hasInputs = !inputs || inputFiles.length > 0;
   const totalSize = formatBytes(inputFiles.reduce((sum, { sizeBytes }) => sum + sizeBytes, 0));
-  const inputSummary =
-    inputs?.mediaKind === 'video'
-      ? totalSize
-      : `${t('picker.imageCount', { count: inputFiles.length })} · ${totalSize}`;
+  const inputSummary = joinDetails(
+    inputs?.mediaKind === 'image' && t('picker.imageCount', { count: inputFiles.length }),
+    totalSize,
+  );
 
   async function submitForm(): Promise<void> {
     Keyboard.dismiss();

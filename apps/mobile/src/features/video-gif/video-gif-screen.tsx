@@ -36,7 +36,7 @@ const rememberedSchema = z.object(gifOptionsSchema.shape).omit({ startMs: true, 
 
 export function VideoGifScreen(): ReactElement {
   const { t } = useTranslation();
-  const { formatBytes, formatNumber, formatSeconds } = useFormatters();
+  const { formatBytes, formatNumber, formatSeconds, joinDetails } = useFormatters();
   const { files } = useServices();
   const inputs = useToolInputs('video_gif');
   const submitJob = useSubmitJob();
@@ -70,7 +70,7 @@ export function VideoGifScreen(): ReactElement {
     <ToolScreen
       tool="video_gif"
       inputs={inputs}
-      subtitle={video && gifDimensions && `${formatSeconds(durationMs)} · ${formatBytes(video.sizeBytes)}`}
+      subtitle={video && gifDimensions && joinDetails(formatSeconds(durationMs), formatBytes(video.sizeBytes))}
       preview={
         video && gifDimensions ? (
           <VideoPreview
