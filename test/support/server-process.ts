@@ -70,7 +70,7 @@ async function isProcessGroupRunning(groupId: number): Promise<boolean> {
 export function spawnServer(nodeArguments: string[], environment: NodeJS.ProcessEnv): ServerProcess {
   const child = spawn(process.execPath, nodeArguments, {
     cwd: REPOSITORY_DIRECTORY,
-    env: { PATH: process.env.PATH, UV_THREADPOOL_SIZE: '16', ...environment },
+    env: { PATH: process.env.PATH, UV_THREADPOOL_SIZE: '16', MALLOC_ARENA_MAX: '2', ...environment },
     stdio: ['ignore', 'pipe', 'pipe'],
     detached: true,
   });
