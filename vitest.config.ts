@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { fileURLToPath } from 'node:url';
 
 import { defineConfig } from 'vitest/config';
@@ -8,6 +9,8 @@ export default defineConfig({
   test: {
     include: ['{apps,packages,dev,test,bench}/**/*.test.ts'],
     exclude: ['**/node_modules/**', 'test/e2e/**'],
+    // The default leaves one of 2 cores idle, and more than 4 workers can exceed PostgreSQL's 100 connections.
+    maxWorkers: Math.min(4, availableParallelism()),
     testTimeout: 60_000,
     hookTimeout: 60_000,
   },

@@ -1,4 +1,5 @@
 /* global __dirname */
+const { availableParallelism } = require('node:os');
 const path = require('node:path');
 
 const rootDir = path.resolve(__dirname, '../..');
@@ -8,6 +9,8 @@ module.exports = {
   rootDir,
   roots: ['<rootDir>/apps/mobile', '<rootDir>/test/app'],
   testMatch: ['**/*.test.tsx'],
+  // The default leaves one of 2 cores idle, and each further worker repeats the first compilation of React Native.
+  maxWorkers: Math.min(3, availableParallelism()),
   testTimeout: 120_000,
   resolver: '<rootDir>/test/app/jest-resolver.cjs',
   setupFiles: ['react-native-gesture-handler/jestSetup'],
