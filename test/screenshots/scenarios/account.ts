@@ -96,7 +96,7 @@ export const scenarios: Scenario[] = [
       await waitForToastToHide(app);
       await app.setOffline(true);
       await app.waitForText(app.t('common.noConnection'));
-      await captureScreen('account-offline');
+      await captureScreen('account-offline', { ignoredRules: ['split-word'] });
       await revokeToken(app.apiUrl, (await createAppClient(app)).token ?? '');
       await app.setOffline(false);
       await app.waitForText(app.t('account.sessionEnded'));

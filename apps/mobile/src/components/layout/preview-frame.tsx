@@ -10,7 +10,8 @@ import { useIsTablet } from './use-is-tablet';
 
 const FRAME_PADDING = SPACING.sm;
 const MIN_HEIGHT = 150;
-const TABLET_HEIGHT_RATIO = 0.66;
+/** The height that a tablet's header and thumbnail strip need; the frame takes the rest of its column. */
+const TABLET_RESERVED_HEIGHT = 330;
 /** A picture may exceed the maximum height by this factor, which looks better than thin bars at its sides. */
 const HEIGHT_TOLERANCE = 1.15;
 
@@ -39,7 +40,8 @@ export function PreviewFrame({
 }: PreviewFrameProps): ReactElement {
   const styles = useStyles();
   const window = useWindowDimensions();
-  const maxHeight = window.height * (useIsTablet() ? TABLET_HEIGHT_RATIO : maxHeightRatio);
+  const isTablet = useIsTablet();
+  const maxHeight = isTablet ? window.height - TABLET_RESERVED_HEIGHT : window.height * maxHeightRatio;
   // A phone's width is the first estimate, so that the content below does not move after the first layout.
   const [width, setWidth] = useState(window.width - 2 * (SPACING.lg + FRAME_PADDING));
   const fullWidthHeight = width / aspectRatio;
@@ -51,7 +53,7 @@ export function PreviewFrame({
     <View style={styles.frame}>
       <View
         onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width)}
-        style={[styles.viewport, { height: Math.max(contentHeight, MIN_HEIGHT) }]}
+        style={[styles.viewport, { height: Math.max(contentHeight, isTablet ? maxHeight : MIN_HEIGHT) }]}
       >
         {background}
         {children({ width: contentHeight * aspectRatio, height: contentHeight })}

@@ -81,7 +81,7 @@ export function Button({
         {label}
         {detail && (
           <Text variant="label" weight="500" color={textColor}>
-            {` ${joinDetails('', detail.replaceAll(' ', '\u00A0'))}`}
+            {`  ${joinDetails('', detail).trim().replaceAll(' ', '\u00A0')}`}
           </Text>
         )}
       </Text>

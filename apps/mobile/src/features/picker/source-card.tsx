@@ -26,7 +26,7 @@ export function SourceCard({ inputs, isFullHeight }: SourceCardProps): ReactElem
   const phoneArtworkHeight = isFullHeight ? 128 : 108;
   const kind = inputs.maxCount > 1 ? 'images' : inputs.mediaKind;
   return (
-    <Card style={isFullHeight && styles.fullHeight}>
+    <Card style={(isFullHeight || isTablet) && styles.fullHeight}>
       <View style={[styles.introduction, isTablet && styles.tabletIntroduction]}>
         <PhotoStackArtwork kind={kind} height={isTablet ? 180 : phoneArtworkHeight} />
         <Text role="heading" variant="heading" isCentered style={styles.title}>

@@ -4,7 +4,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import LockOpen from 'lucide-react-native/icons/lock-open';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Card } from '@/components/ui/card';
 import { ChipGroup } from '@/components/ui/chip-group';
@@ -28,6 +28,9 @@ import {
   toggleLock,
 } from './resize-form';
 
+/** Below this window width, in points divided by the font scale, two five-digit fields do not fit side by side. */
+const MIN_SINGLE_ROW_WIDTH = 360;
+
 interface SizeCardProps {
   form: ResizeForm;
   onChange: (form: ResizeForm) => void;
@@ -41,6 +44,8 @@ interface SizeCardProps {
 export function SizeCard({ form, onChange, source, invalidSides, sizeError, hint }: SizeCardProps): ReactElement {
   const { t } = useTranslation();
   const { formatDimensions, formatPercent } = useFormatters();
+  const { width, fontScale } = useWindowDimensions();
+  const isSingleRow = width / fontScale >= MIN_SINGLE_ROW_WIDTH;
   const selectForm = useSelectionHandler(onChange);
   const output = computeOutputDimensions(form, source);
   const quickSizeOptions = QUICK_SIZES.map((quickSize, index) => ({
@@ -85,8 +90,9 @@ export function SizeCard({ form, onChange, source, invalidSides, sizeError, hint
           isChecked={form.keepAspect}
           onPress={() => selectForm(toggleLock(form, source))}
         />
-        {renderField('height')}
+        {isSingleRow && renderField('height')}
       </View>
+      {!isSingleRow && <View style={styles.fields}>{renderField('height')}</View>}
       <FieldError message={errorMessage} />
       <ChipGroup
         label={t('resize.quickSizes')}
