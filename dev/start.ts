@@ -3,9 +3,9 @@ import { once } from 'node:events';
 import { createRequire } from 'node:module';
 import { fileURLToPath } from 'node:url';
 
-import { apiEnvironmentSchema, parseEnvironment } from '@pixmill/server/environment';
 import { runProcess } from '@pixmill/server/run-process';
 
+import { readDevOptions } from './server/read-dev-options';
 import { startDevServer } from './server/start-dev-server';
 
 const METRO_PORT = process.env.METRO_PORT ?? '8081';
@@ -35,15 +35,10 @@ async function stopMetro(metro: ChildProcess): Promise<void> {
 }
 
 await runProcess(async () => {
-  const { PORT } = parseEnvironment(apiEnvironmentSchema.pick({ PORT: true }), process.env);
-  const server = await startDevServer({
-    // A phone reaches the API over the LAN.
-    host: process.env.HOST ?? '0.0.0.0',
-    port: PORT,
-    storageDirectory: process.env.STORAGE_DIRECTORY || undefined,
-    aiEnvironment: process.env.AI_BASE_URL ? process.env : undefined,
-  });
-  const apiUrl = `http://localhost:${PORT}`;
+  // A phone reaches the API over the LAN.
+  const options = readDevOptions({ HOST: '0.0.0.0', ...process.env });
+  const server = await startDevServer(options);
+  const apiUrl = `http://localhost:${options.port}`;
   const metros = [
     startMetro({
       project: 'preview',
@@ -53,7 +48,7 @@ await runProcess(async () => {
     startMetro({
       project: 'phone',
       args: ['--go', '--port', METRO_PORT],
-      environment: { EXPO_PUBLIC_API_PORT: String(PORT) },
+      environment: { EXPO_PUBLIC_API_PORT: String(options.port) },
     }),
   ];
   console.log(`

@@ -1,11 +1,9 @@
 import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
-import { createThemedStyles } from '@/theme/theme';
-import { RADII, SIZES, SPACING } from '@/theme/tokens';
-
 import { RadioGroup, type SelectionProps } from './radio-group';
 import { Text } from './text';
+import { useChipStyles } from './use-chip-styles';
 
 interface ChipGroupProps<Value> extends SelectionProps<Value> {
   /** The chips in a row; all of them by default. A row wraps earlier if its labels need the width. */
@@ -13,7 +11,7 @@ interface ChipGroupProps<Value> extends SelectionProps<Value> {
 }
 
 export function ChipGroup<Value>({ columnCount, ...props }: ChipGroupProps<Value>): ReactElement {
-  const styles = useStyles();
+  const styles = useChipStyles();
   const { fontScale } = useWindowDimensions();
   // Rounded down, so that a full row never wraps through rounding.
   const minWidth =
@@ -33,25 +31,3 @@ export function ChipGroup<Value>({ columnCount, ...props }: ChipGroupProps<Value
     />
   );
 }
-
-const CHIP_MARGIN = 3;
-
-const useStyles = createThemedStyles((colors) => ({
-  group: { flexDirection: 'row', flexWrap: 'wrap', margin: -CHIP_MARGIN },
-  target: {
-    flexGrow: 1,
-    maxWidth: '100%',
-    minHeight: SIZES.touchTarget,
-    justifyContent: 'center',
-    padding: CHIP_MARGIN,
-  },
-  chip: {
-    minHeight: SIZES.chip,
-    justifyContent: 'center',
-    paddingHorizontal: SPACING.sm,
-    paddingVertical: SPACING.xs,
-    borderRadius: RADII.card,
-    backgroundColor: colors.fill,
-  },
-  selectedChip: { backgroundColor: colors.text },
-}));

@@ -20,3 +20,7 @@ export const inputFileSchema = z.object({
 });
 
 export type InputFile = z.infer<typeof inputFileSchema>;
+
+export function sumSizeBytes(files: readonly InputFile[]): number {
+  return files.reduce((sum, { sizeBytes }) => sum + sizeBytes, 0);
+}

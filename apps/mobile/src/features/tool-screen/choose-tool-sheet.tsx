@@ -11,7 +11,7 @@ import { ListRow } from '@/components/ui/list-row';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { Thumbnail } from '@/components/ui/thumbnail';
-import type { InputFile } from '@/features/picker/input-file';
+import { type InputFile, sumSizeBytes } from '@/features/picker/input-file';
 import { useFormatters } from '@/i18n/use-formatters';
 import { useServices } from '@/services/services-context';
 import { SPACING } from '@/theme/tokens';
@@ -40,7 +40,7 @@ function InputSummary({ inputs }: { inputs: InputFile[] }): ReactElement {
           {inputs.length === 1 ? inputs[0]?.name : t('common.fileCount', { count: inputs.length })}
         </Text>
         <Text variant="label" color="textSecondary" maxFontSizeMultiplier={1.3}>
-          {formatBytes(inputs.reduce((sum, { sizeBytes }) => sum + sizeBytes, 0))}
+          {formatBytes(sumSizeBytes(inputs))}
         </Text>
       </View>
     </View>

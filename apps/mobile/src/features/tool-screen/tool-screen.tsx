@@ -6,6 +6,7 @@ import { Keyboard } from 'react-native';
 import { Backdrop } from '@/components/layout/backdrop';
 import { Screen } from '@/components/layout/screen';
 import { Button } from '@/components/ui/button';
+import { sumSizeBytes } from '@/features/picker/input-file';
 import { InputPreview } from '@/features/picker/input-preview';
 import { InputStrip } from '@/features/picker/input-strip';
 import { PickerNotices } from '@/features/picker/picker-notices';
@@ -57,7 +58,7 @@ export function ToolScreen({
   const inputFiles = inputs?.files ?? [];
   const selectedFile = inputs?.selectedFile;
   const hasInputs = !inputs || inputFiles.length > 0;
-  const totalSize = formatBytes(inputFiles.reduce((sum, { sizeBytes }) => sum + sizeBytes, 0));
+  const totalSize = formatBytes(sumSizeBytes(inputFiles));
   const inputSummary = joinDetails(
     inputs?.mediaKind === 'image' && t('picker.imageCount', { count: inputFiles.length }),
     totalSize,
